@@ -1,0 +1,33 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import closeWithGrace from 'close-with-grace';
+import { connect } from './db/connect.js';
+import { migrate } from './db/migrate.js';
+import { keepHouse } from './housekeeping.js';
+import { smtpMailer } from './mail/smtp.js';
+import { buildServer } from './server.js';
+import { environment, readSettings, runCommand, using } from './settings.js';
+import { openFolder } from './uploads/folder.js';
+
+const BROWSER_BUILD = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+
+await runCommand(async () => {
+  const settings = readSettings(environment());
+  const files = await using('UPLOAD_DIR', openFolder(settings.uploadDir));
+  const db = connect(settings.databaseUrl);
+  await using('DATABASE_URL', migrate(db));
+
+  const parts = { db, files, settings, mailer: smtpMailer(settings), clock: () => new Date().toISOString() };
+  const app = buildServer(parts, { browserBuild: existsSync(BROWSER_BUILD) && BROWSER_BUILD });
+  keepHouse(app, parts);
+  await app.ready();
+  await using('HOST or PORT', app.listen({ host: settings.host, port: settings.port }));
+
+  closeWithGrace({ delay: 20_000, logger: app.log }, async ({ err, signal }) => {
+    app.log[err ? 'fatal' : 'info']({ err, signal }, 'finishing open requests, then stopping');
+    // A connection that was busy when the signal came would otherwise idle on until its keep-alive ran out.
+    setInterval(() => app.server.closeIdleConnections(), 200);
+    await app.close();
+    await db.destroy();
+  });
+});
