@@ -10,6 +10,7 @@ import { dashboardRoutes } from './dashboard/routes.js';
 import { deliveryRoutes } from './deliveries/routes.js';
 import * as replies from './http/replies.js';
 import { routerOn } from './http/router.js';
+import { importRoutes } from './imports/routes.js';
 import { invoiceRoutes } from './invoices/routes.js';
 import { toBillRoutes } from './invoices/toBill.js';
 import { movementRoutes } from './movements/routes.js';
@@ -42,6 +43,7 @@ const AREAS = [
   deliveryRoutes,
   invoiceRoutes,
   toBillRoutes,
+  importRoutes,
   uploadRoutes,
   paperRoutes,
   reportRoutes,

@@ -12,6 +12,7 @@ export const LIMITS = {
   importBytes: 20 * MB,
   importUnpackedBytes: 200 * MB,
   importRows: 50_000,
+  importColumns: 200,
   listItems: 2000,
   blockRows: 30,
   blockBays: 60,

@@ -1,0 +1,62 @@
+import * as z from 'zod';
+import { FIELDS } from '../imports/fields.js';
+import { DATE_ORDERS, DECIMAL_MARKS } from '../imports/kinds.js';
+import { LIMITS } from '../limits.js';
+import { newCustomsEntry } from './customs.js';
+import { flag, id, instant, listOf, oneOf, optionalText, reason, wholeNumber } from './fields.js';
+
+export const openingBalance = z.object({
+  gateInAt: instant,
+  yardSlot: optionalText(200),
+  daysBilled: wholeNumber(0, LIMITS.storageDays).default(0),
+  settled: flag.default(false),
+  destuffedAt: instant.optional(),
+  gateOutAt: instant.optional(),
+});
+
+const NO_ID_YET = '00000000-0000-0000-0000-000000000000';
+
+/** The customs form's own rules, for a row whose box is not saved yet. */
+export const openingEntry = z
+  .preprocess(
+    (row) => ({ dutyAmount: '0', ...row, status: row.customsStatus, containerId: NO_ID_YET }),
+    newCustomsEntry,
+  )
+  .transform(({ containerId, status, ...entry }) => entry);
+
+/** A multipart field is text, so anything more comes as JSON. */
+const asJson = (schema) =>
+  z
+    .string()
+    .transform((written, context) => {
+      try {
+        return JSON.parse(written);
+      } catch {
+        context.addIssue('This must be JSON.');
+        return z.NEVER;
+      }
+    })
+    .pipe(schema);
+
+const line = wholeNumber(0, 2 ** 31 - 1);
+
+const columns = listOf(oneOf(FIELDS).nullable(), LIMITS.importColumns, 'columns').refine(
+  (fields) => fields.every((field, index) => !field || fields.indexOf(field) === index),
+  'Give each field one column.',
+);
+
+/** What a person may say about a file, to overrule the reader's guesses. */
+export const importChoices = z
+  .object({
+    containerId: id,
+    sheet: z.string().max(200),
+    headerLine: asJson(line),
+    columns: asJson(columns),
+    dateOrder: oneOf(DATE_ORDERS),
+    decimalMark: oneOf(DECIMAL_MARKS),
+    defaults: asJson(z.partialRecord(oneOf(FIELDS), optionalText(500))),
+    reasons: asJson(z.record(z.string().length(11), reason)),
+    lines: asJson(listOf(line, LIMITS.importRows, 'lines')),
+    progressId: id,
+  })
+  .partial();
