@@ -36,6 +36,7 @@ export const totalsOf = (lines) => ({
 
 /** The fields of a de-stuffed visit that follow from what is left in the shed. */
 export function cargoStateOf(cargoLines, at) {
-  const remaining = cargoLines.some(balanceOf);
-  return { cargoLines, status: remaining ? 'DESTUFFED' : 'DELIVERED', deliveredAt: remaining ? null : at };
+  return cargoLines.some(balanceOf)
+    ? { cargoLines, status: 'DESTUFFED', deliveredAt: null }
+    : { cargoLines, status: 'DELIVERED', deliveredAt: at, deliveryRequest: null };
 }

@@ -13,10 +13,11 @@ export function customsStatusOf(entries) {
 
 export const isStepBack = (from, to) => to !== 'HELD' && FORWARD.indexOf(to) < FORWARD.indexOf(from);
 
-function eventOf(visit, entry, customsStatus) {
+function eventOf(entry, customsStatus) {
   if (entry.status === 'HELD' && !entry.voidedAt) return 'CUSTOMS_HELD';
   if (isCleared({ customsStatus })) return 'CUSTOMS_CLEARED';
-  return isCleared(visit) ? 'CUSTOMS_UNCLEARED' : 'CUSTOMS_PROGRESS';
+  // A box released to CLEARED keeps that status only while its held entry says otherwise on every screen.
+  return customsStatus === 'HELD' ? 'CUSTOMS_PROGRESS' : 'CUSTOMS_UNCLEARED';
 }
 
 /** Judges filing, updating or voiding `entry`, given the entries that the visit has now. */
@@ -28,7 +29,7 @@ export function judgeCustomsEntry(visit, entries, entry, { user, reason, now }) 
   if (before?.status === entry.status && !entry.voidedAt) return allow({ visit, steps: [] });
 
   const customsStatus = customsStatusOf([...entries.filter((other) => other !== before), entry]);
-  const event = eventOf(visit, entry, customsStatus);
+  const event = eventOf(entry, customsStatus);
   const hold = event === 'CUSTOMS_HELD' &&
     visit.status !== 'HOLD' && { priorStatus: visit.status, heldAt: now };
   const change = advance(visit, event, { customsStatus, ...hold });

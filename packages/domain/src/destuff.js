@@ -51,6 +51,18 @@ export function cargoLineOf({ manifestLineId, ...tallied }, expected) {
   return { ...line, condition: conditionOf(line) };
 }
 
+/** The manifest line that each tallied line answers, and those that none does. A line that names none goes by its marks. */
+function againstManifest(lines, manifestLines) {
+  const awaited = new Map(manifestLines.map((line) => [line.id, line]));
+  const take = (expected) => (awaited.delete(expected?.id) ? expected : undefined);
+  const byMarks = ({ manifestLineId, marks }) =>
+    manifestLineId ? undefined : [...awaited.values()].find((expected) => expected.marks === marks);
+  const answered = lines
+    .map((line) => take(awaited.get(line.manifestLineId)))
+    .map((expected, index) => expected ?? take(byMarks(lines[index])));
+  return { answered, missing: [...awaited.values()] };
+}
+
 export function judgeDestuff(visit, tally, now) {
   const start = judgeDestuffStart(visit);
   if (!start.ok) return start;
@@ -60,17 +72,18 @@ export function judgeDestuff(visit, tally, now) {
     return needs('startedAt', 'The start cannot be after the end.');
   }
 
-  const awaited = new Map(visit.manifestLines.map((line) => [line.id, line]));
-  const unmanifested = awaited.size ? { manifestPackages: 0 } : {};
-  const cargoLines = tally.lines.map((line, index) => {
-    const expected = awaited.get(line.manifestLineId);
-    awaited.delete(line.manifestLineId);
-    return cargoLineOf({ ...line, ...unmanifested, lineNo: index + 1 }, expected);
-  });
-  if (awaited.size) {
-    const marks = listed([...awaited.values()].map((line) => line.marks));
-    return refuse('LINES_MISSING', `Account for ${counted(awaited.size, 'more manifested line')}: ${marks}.`);
+  const { answered, missing } = againstManifest(tally.lines, visit.manifestLines);
+  if (missing.length) {
+    const marks = listed(missing.map((line) => line.marks));
+    return refuse(
+      'LINES_MISSING',
+      `Account for ${counted(missing.length, 'more manifested line')}: ${marks}.`,
+    );
   }
+  const unmanifested = visit.manifestLines.length ? { manifestPackages: 0 } : {};
+  const cargoLines = tally.lines.map((line, index) =>
+    cargoLineOf({ ...line, ...unmanifested, lineNo: index + 1 }, answered[index]),
+  );
   const flags = [...visit.flags, ...flagsOf(visit, tally)];
   return advance(visit, 'DESTUFF', { cargoLines, flags, destuffedAt: tally.at });
 }
@@ -86,9 +99,9 @@ export function judgeAmendment(visit, amendment, now) {
     lineNo: visit.cargoLines.length + 1,
     manifestPackages: visit.cargoLines.some((line) => line.manifestPackages) ? 0 : null,
   };
-  // A corrected count must not keep the condition that the wrong count implied.
-  const recounted = ('packages' in amendment || 'damagedPackages' in amendment) && { condition: 'GOOD' };
-  const line = cargoLineOf({ ...(before ?? added), ...recounted, ...amendment });
+  // A condition that the old counts implied is worked out again. One that the tally stated stands.
+  const wasImplied = before && conditionOf({ ...before, condition: 'GOOD' }) === before.condition;
+  const line = cargoLineOf({ ...(before ?? added), ...(wasImplied && { condition: 'GOOD' }), ...amendment });
   if (line.damagedPackages > line.packages)
     return needs('damagedPackages', 'More are damaged than were received.');
   if (line.packages < line.deliveredPackages) {

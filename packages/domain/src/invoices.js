@@ -28,7 +28,7 @@ export const isReadyToInvoice = (station) =>
 function sharesDays(line, other) {
   if (!line.fromDay || !other.fromDay) return false;
   const [[first, last], [from, to]] = [daysOf(line), daysOf(other)];
-  return first <= to && from <= last;
+  return Math.max(first, from) <= Math.min(last, to);
 }
 
 /** Whether a draft can be issued, given what the visit's account has `billed` by now. */

@@ -5,7 +5,7 @@ export const searchKeyOf = (text) => text.replace(/[\s-]/g, '').toUpperCase();
 export function searchBy(fieldsOf) {
   const keys = new WeakMap();
   const keyOf = (record) => {
-    if (!keys.has(record)) keys.set(record, searchKeyOf(fieldsOf(record).join('|')));
+    if (!keys.has(record)) keys.set(record, searchKeyOf(fieldsOf(record).join('\0')));
     return keys.get(record);
   };
   return (records, typed) => {

@@ -75,8 +75,8 @@ export const date = z.iso.date(orMissing('Enter a real date, as YYYY-MM-DD.')).r
 
 export const instant = z.iso
   .datetime({ offset: true, ...orMissing('Enter a real date and time, with its zone.') })
-  .refine(...inOurTime)
-  .transform((value) => new Date(value).toISOString());
+  .transform((value) => new Date(value).toISOString())
+  .refine(...inOurTime);
 
 export const email = text(254)
   .toLowerCase()
