@@ -46,11 +46,13 @@ CREATE TABLE containers (
   revision integer NOT NULL DEFAULT 1,
   changed_xid xid8 NOT NULL DEFAULT pg_current_xact_id(),
   former_firm_ids uuid[] NOT NULL DEFAULT '{}',
+  reassigned_xid xid8,
   closed_at timestamptz(3) GENERATED ALWAYS AS (
     coalesce(withdrawn_at, CASE WHEN status = 'DELIVERED' AND gate_out_at IS NOT NULL THEN greatest(delivered_at, gate_out_at) END)
   ) STORED,
+  -- Its parts are joined by a character that nobody can type.
   search_key text GENERATED ALWAYS AS (
-    upper(regexp_replace(number || '|' || coalesce(truck_no, '') || '|' || bl_number || '|' || consignee, '[\s-]', '', 'g'))
+    upper(regexp_replace(number || chr(1) || coalesce(truck_no, '') || chr(1) || bl_number || chr(1) || consignee, '[\s-]', '', 'g'))
   ) STORED,
   -- The stay at which the first unbilled storage day begins.
   settled_span interval GENERATED ALWAYS AS (
@@ -87,6 +89,7 @@ BEGIN
   NEW.changed_xid := pg_current_xact_id();
   IF OLD.cha_firm_id IS NOT NULL AND OLD.cha_firm_id IS DISTINCT FROM NEW.cha_firm_id THEN
     NEW.former_firm_ids := OLD.former_firm_ids || OLD.cha_firm_id;
+    NEW.reassigned_xid := NEW.changed_xid;
   END IF;
   RETURN NEW;
 END $$;

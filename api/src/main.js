@@ -14,8 +14,11 @@ const BROWSER_BUILD = fileURLToPath(new URL('../../mobile/dist', import.meta.url
 await runCommand(async () => {
   const settings = readSettings(environment());
   const files = await using('UPLOAD_DIR', openFolder(settings.uploadDir));
-  const db = connect(settings.databaseUrl);
-  await using('DATABASE_URL', migrate(db));
+  // A migration may take as long as it needs. A request must be answered within the app's 15 s.
+  const migrating = connect(settings.databaseUrl);
+  await using('DATABASE_URL', migrate(migrating));
+  await migrating.destroy();
+  const db = connect(settings.databaseUrl, { patienceMs: 12_000 });
 
   const parts = { db, files, settings, mailer: smtpMailer(settings), clock: () => new Date().toISOString() };
   const app = buildServer(parts, { browserBuild: existsSync(BROWSER_BUILD) && BROWSER_BUILD });

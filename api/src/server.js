@@ -46,6 +46,14 @@ function securityHeaders(redirectUris) {
   };
 }
 
+/** Many clients label every POST as JSON, even one with no body, such as signing out. */
+function allowEmptyJson(app) {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parse(request, body, done) : done(),
+  );
+}
+
 /**
  * Builds the server from what it is handed: `parts` is `{ db, mailer, files, clock, settings }`.
  * `otherApps` lists the sign-in redirects of app builds that this server does not serve itself.
@@ -66,6 +74,7 @@ export function buildServer(parts, { browserBuild, otherApps = [], log = { level
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(replyToError);
+  allowEmptyJson(app);
   app.decorateRequest('caller', null).decorateRequest('fileBytes', null);
 
   app.register(helmet, securityHeaders(redirectUris));

@@ -24,7 +24,7 @@ async function eventsMatching({ db, query }, time) {
     const visits = await db
       .selectFrom('containers')
       .select('id')
-      .where('searchKey', 'like', `${query.number}|%`)
+      .where('searchKey', 'like', `${query.number}%`)
       .execute();
     events = events.where(
       isAnyOf(

@@ -18,3 +18,10 @@ export async function withinHourlyLimit(call, name, most) {
     .executeTakeFirstOrThrow();
   return used <= most;
 }
+
+export const giveBackUse = (call, name) =>
+  call.db
+    .updateTable('rateLimits')
+    .set({ used: sql`used - 1` })
+    .where('key', '=', hashOf(call, name))
+    .execute();

@@ -51,3 +51,6 @@ export async function userOfSession(call, token = '') {
 
 export const closeSession = (call) =>
   call.db.deleteFrom('sessions').where('tokenHash', '=', hashOf(call, call.token)).execute();
+
+export const closeSessionsOf = (db, user) =>
+  db.deleteFrom('sessions').where('userId', '=', user.id).execute();

@@ -2,7 +2,7 @@ import { createHash, randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import { accessNotGranted, Refusal } from '../http/errors.js';
 import { mailSignInCode } from '../mail/messages.js';
-import { withinHourlyLimit } from './rateLimits.js';
+import { giveBackUse, withinHourlyLimit } from './rateLimits.js';
 import { hashOf, minutesFrom, newSecret } from './secrets.js';
 import { accounts, openSession } from './sessions.js';
 
@@ -37,7 +37,11 @@ export async function sendCode(call, { email, challenge, redirectUri, ip }) {
   const code = String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, '0');
   const account = await accountOf(db, email);
   if (account?.active || (await withinHourlyLimit(call, 'strangers', CODES_AN_HOUR.toStrangers))) {
-    await mailSignInCode(call, email, { code, minutes: CODE.minutes });
+    await mailSignInCode(call, email, { code, minutes: CODE.minutes }).catch(async (error) => {
+      // Trying again while the mail server is away must not lock someone out once it is back.
+      await giveBackUse(call, `address ${email}`);
+      throw error;
+    });
   }
   const expiresAt = minutesFrom(now, CODE.minutes);
   const attempt = {

@@ -1,6 +1,5 @@
 import { firmScopeOf } from '@tallyshed/domain/permissions';
 import { containerFields } from '@tallyshed/domain/schemas/containers';
-import { searchKeyOf } from '@tallyshed/domain/search';
 import { FRESH_VISIT } from '@tallyshed/domain/visit';
 import { sql } from 'kysely';
 import { auditRowOf } from '../audit/record.js';
@@ -27,8 +26,11 @@ export function containersSeenBy({ db, user }) {
 
 export const visitsSeenBy = (call) => containersSeenBy(call).select(VISIT_COLUMNS);
 
-export const matchesSearch = (typed) =>
-  sql`containers.search_key like ${`%${searchKeyOf(typed).replace(/[\\%_]/g, '\\$&')}%`}`;
+/** PostgreSQL keys the typed text as it keys the rows: JavaScript has other capitals for some letters, such as ß. */
+export function matchesSearch(typed) {
+  const pattern = `%${typed.replace(/[\\%_]/g, '\\$&')}%`;
+  return sql`containers.search_key like upper(regexp_replace(${pattern}, '[\\s-]', '', 'g'))`;
+}
 
 export const readVisit = (call, id) => found(visitsSeenBy(call).where('id', '=', id));
 

@@ -1,11 +1,12 @@
 import { judgeCustomsEntry, judgeRelease } from '@tallyshed/domain/customs';
+import { LIMITS } from '@tallyshed/domain/limits';
 import { customsEntryEdit, newCustomsEntry } from '@tallyshed/domain/schemas/customs';
 import { withReason } from '@tallyshed/domain/schemas/fields';
 import { CUSTOMS_STATUSES } from '@tallyshed/domain/vocabulary';
 import { changesBetween } from '../audit/record.js';
 import { commitChange, lockRecord, lockVisit } from '../containers/visits.js';
 import { insertOne, newId, saveEdit } from '../db/rows.js';
-import { allowed, checkVersion, Refusal } from '../http/errors.js';
+import { allowed, badInput, checkVersion, Refusal } from '../http/errors.js';
 import * as replies from '../http/replies.js';
 import { attachUploads } from '../uploads/attach.js';
 
@@ -74,6 +75,8 @@ async function fileEntry(call) {
   const before = (await liveEntriesOf(call.db, visit)).find(({ beNumber }) => beNumber === body.beNumber);
   // Posting a number again advances its entry, and must not drop the documents that it has.
   const docUrls = [...new Set([...(before?.docUrls ?? []), ...(body.docUrls ?? [])])];
+  if (docUrls.length > LIMITS.documents)
+    throw badInput({ docUrls: `An entry can have up to ${LIMITS.documents} photos in all.` });
   return saveEntry(call, visit, before, { ...body, docUrls });
 }
 

@@ -9,8 +9,19 @@ types.setTypeParser(builtins.DATE, (date) => date);
 types.setTypeParser(builtins.TIMESTAMPTZ, (instant) => new Date(instant).toISOString());
 types.setTypeParser(builtins.INT8, Number);
 
-export function connect(databaseUrl) {
+// pg's own query_timeout would hand the connection back to the pool still busy, its transaction open.
+const hangingUpAfter = (patienceMs) =>
+  class extends pg.Client {
+    query(...statement) {
+      const timer = setTimeout(() => this.end(), patienceMs);
+      return super.query(...statement).finally(() => clearTimeout(timer));
+    }
+  };
+
+/** With `patienceMs`, a database that falls silent fails a statement after that long. */
+export function connect(databaseUrl, { patienceMs } = {}) {
   const pool = new pg.Pool({
+    Client: patienceMs && hangingUpAfter(patienceMs),
     connectionString: databaseUrl,
     application_name: 'tallyshed',
     types,
@@ -32,9 +43,8 @@ export function connect(databaseUrl) {
 }
 
 const PASSING_CODE =
-  /^(08...|53...|57P0.|40001|40P01|25006|25P03|55000|ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)$/;
-const LOST_CONNECTION =
-  /^(Connection terminated|timeout exceeded when trying|Client has encountered a connection error)/;
+  /^(08...|53...|57P0.|40001|40P01|25006|25P03|3D000|55000|ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)$/;
+const LOST_CONNECTION = /^(Connection terminated|timeout exceeded when trying|Client .* is not queryable)/;
 
 export const isDatabaseAway = (error) =>
   error.syscall === 'connect' || PASSING_CODE.test(error.code) || LOST_CONNECTION.test(error.message);

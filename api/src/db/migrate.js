@@ -9,7 +9,7 @@ const migrationOf = (file) => ({
 
 /** Kysely's migrator holds a database lock, so server copies can start together. */
 export async function migrate(db) {
-  const files = await readdir(FOLDER);
+  const files = (await readdir(FOLDER)).filter((file) => file.endsWith('.sql'));
   const migrations = Object.fromEntries(files.map((file) => [file.replace('.sql', ''), migrationOf(file)]));
   const { error } = await new Migrator({
     db,

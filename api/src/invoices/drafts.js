@@ -87,7 +87,10 @@ export async function raiseDraft(call) {
     ...totalsOf(lines, draft.taxRatePct),
     id: newId(),
     containerId,
-    codesBilledBefore: account.billed.map(({ code }) => code),
+    // A clerk may add such a charge again on purpose, but one that a re-issue copied in is a mistake.
+    codesBilledBefore: account.billed
+      .map(({ code }) => code)
+      .filter((code) => !lines.some((line) => line.code === code)),
     createdAt: now,
   });
   await replaceLines(db, invoice, lines);

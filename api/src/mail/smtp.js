@@ -1,8 +1,9 @@
 import nodemailer from 'nodemailer';
 import { isLoopback } from '../settings.js';
 
-// Well inside the app's 15 s, so that a person hears the real cause.
-const PATIENCE = { dnsTimeout: 4000, connectionTimeout: 4000, greetingTimeout: 6000, socketTimeout: 8000 };
+// Inside the app's 15 s, so that a person hears the real cause. Connecting includes the look-up, TLS and the
+// greeting, which some mail servers hold back for 6 s on purpose.
+const PATIENCE = { connectionTimeout: 8000, socketTimeout: 8000 };
 
 /** A mailer's `send` resolves to the mail server's answer. */
 export function smtpMailer({ smtpUrl, mailFrom }) {

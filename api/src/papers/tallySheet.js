@@ -41,7 +41,7 @@ function talliedLines(doc, lines) {
     '',
     `Total, ${counted(totals.lines, 'line')}`,
     manifested || '',
-    sum('manifestPackages'),
+    lines.some((line) => line.manifestPackages != null) ? sum('manifestPackages') : '—',
     sum('packages'),
     sum('damagedPackages'),
     groupDigits(totals.weightKg),

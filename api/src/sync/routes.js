@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import * as z from 'zod';
 import { hashOf } from '../auth/secrets.js';
 import { withLines } from '../cargo/lines.js';
-import { visitsSeenBy } from '../containers/visits.js';
+import { containersSeenBy, visitsSeenBy } from '../containers/visits.js';
 import { readCursor, writeCursor } from '../db/paging.js';
 import { isAnyOf } from '../db/rows.js';
 import * as replies from '../http/replies.js';
@@ -36,15 +36,27 @@ function cursorsFor(call, { databaseRun }) {
   };
 }
 
-const changedBetween = (since, upTo) =>
-  sql`changed_xid >= pg_snapshot_xmin(${since}) and changed_xid < pg_snapshot_xmax(${upTo})
-    and not pg_visible_in_snapshot(changed_xid, ${since})`;
+const idsSeenBy = (call) => containersSeenBy(call).select('id');
 
-/** The next page of ids that an app must hear about, including boxes that have left a CHA's firm. */
-async function idsToTell({ db, user }, isNews, after) {
-  const firm = firmScopeOf(user);
-  let news = db.selectFrom('containers').select('id').where(isNews);
-  if (firm !== undefined) news = news.where(sql`${firm} = any(former_firm_ids || cha_firm_id)`);
+const stampedBetween = (stamp, since, upTo) =>
+  sql`changed_xid >= pg_snapshot_xmin(${since}) and ${sql.ref(stamp)} < pg_snapshot_xmax(${upTo})
+    and not pg_visible_in_snapshot(${sql.ref(stamp)}, ${since})`;
+
+/** The ids that changed. A CHA also hears that a box has left their firm, and nothing of it afterwards. */
+function changedIds(call, since, upTo) {
+  const changed = idsSeenBy(call).where(stampedBetween('changedXid', since, upTo));
+  const firm = firmScopeOf(call.user);
+  if (firm === undefined) return changed;
+  return changed.union(
+    call.db
+      .selectFrom('containers')
+      .select('id')
+      .where(sql`${firm} = any(former_firm_ids)`)
+      .where(stampedBetween('reassignedXid', since, upTo)),
+  );
+}
+
+async function pageOfIds({ db }, news, after) {
   const rows = await db
     // Materialised, or the planner may walk years of ids in order to save sorting a few.
     .with(
@@ -68,7 +80,8 @@ async function refresh(call) {
 
   const time = timeAt(present);
   const isWorking = sql`(closed_at is null or (closed_at >= ${time.startOfDay(time.dayOf(now))} and withdrawn_at is null))`;
-  const ids = await idsToTell(call, since ? changedBetween(since, present.snapshot) : isWorking, after);
+  const news = since ? changedIds(call, since, present.snapshot) : idsSeenBy(call).where(isWorking);
+  const ids = await pageOfIds(call, news, after);
   const visits = ids.length
     ? await visitsSeenBy(call).where(isAnyOf('id', ids)).where(isWorking).execute()
     : [];

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { changesBetween } from '../audit/record.js';
+import { closeSessionsOf } from '../auth/sessions.js';
 import { newId } from '../db/rows.js';
 import { auditSetup, lockSetup } from '../station/setup.js';
 import { USER_FIELDS } from './routes.js';
@@ -18,6 +19,7 @@ export const appointAdmin = (database, { email, name }, now) =>
       )
       .returningAll()
       .executeTakeFirstOrThrow();
+    if (before && !before.active) await closeSessionsOf(db, admin);
     await auditSetup(
       { db, now },
       {

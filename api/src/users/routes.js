@@ -1,6 +1,7 @@
 import { invitation, userEdit, userProfile } from '@tallyshed/domain/schemas/station';
 import { ROLES } from '@tallyshed/domain/vocabulary';
 import { changesBetween } from '../audit/record.js';
+import { closeSessionsOf } from '../auth/sessions.js';
 import { wholeList } from '../db/paging.js';
 import { found, insertOne, newId, saveEdit } from '../db/rows.js';
 import { badInput, checkVersion, Refusal } from '../http/errors.js';
@@ -65,7 +66,7 @@ async function editUser(call) {
     );
   }
   // Sessions from before a deactivation may be on a phone that the person no longer has.
-  if (user.active && !before.active) await db.deleteFrom('sessions').where('userId', '=', user.id).execute();
+  if (user.active && !before.active) await closeSessionsOf(db, user);
   const verb =
     user.active === before.active ? 'changed the account of' : user.active ? 'reactivated' : 'deactivated';
   await auditUser(call, 'EDITED', `${verb} ${user.name}`, before, user);
@@ -83,7 +84,7 @@ async function inviteAgain(call) {
 
 async function endSessions(call) {
   const user = await lockUser(call);
-  await call.db.deleteFrom('sessions').where('userId', '=', user.id).execute();
+  await closeSessionsOf(call.db, user);
   await auditUser(call, 'SESSIONS_ENDED', `signed ${user.name} out on every device`, user);
   return user;
 }
