@@ -182,12 +182,7 @@ test.each([
   ['too many columns', () => [...LIST, Array(201).fill('x')], 413, 'over 200 columns'],
   [
     'a workbook that unpacks to something huge',
-    () => {
-      const file = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': Buffer.alloc(1000) }));
-      const unpackedSizeAt = file.indexOf('PK\x01\x02') + 24;
-      file.writeUInt32LE(LIMITS.importUnpackedBytes + 1, unpackedSizeAt);
-      return file;
-    },
+    () => zipSync({ 'xl/worksheets/sheet1.xml': Buffer.alloc(LIMITS.importUnpackedBytes + 1) }, { level: 1 }),
     413,
     'unpacks to over 200 MB',
   ],

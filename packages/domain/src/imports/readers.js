@@ -11,13 +11,20 @@ const problemWith = (cell, words) => ({ problem: `${quoted(cell)} ${words}` });
 const oneOf = (valueOf, choices) => () => (cell) =>
   valueOf(cell) === undefined ? problemWith(cell, `is not ${choices}.`) : { value: valueOf(cell) };
 
+/** A list repeats a few dates, sizes and firms thousands of times. */
+function remembering(read) {
+  const known = new Map();
+  return (cell) => known.get(cell) ?? known.set(cell, read(cell)).get(cell);
+}
+
 function formatted(format, whyNot, finish) {
-  return (column) => (cell) => {
-    const readings = readingsOf(format, column.type, cell, column.way);
-    if (readings.length > 1)
-      return problemWith(cell, `could be ${readings.map(format.inWords).join(' or ')}.`);
-    return readings.length ? finish(readings[0], cell, column) : whyNot(cell, column);
-  };
+  return (column) =>
+    remembering((cell) => {
+      const readings = readingsOf(format, column.type, cell, column.way);
+      if (readings.length > 1)
+        return problemWith(cell, `could be ${readings.map(format.inWords).join(' or ')}.`);
+      return readings.length ? finish(readings[0], cell, column) : whyNot(cell);
+    });
 }
 
 const notDate = (cell) => problemWith(cell, 'is not a date. Write it like 2027-01-07 or 7 Jan 2027 14:30.');
@@ -45,7 +52,7 @@ const firmKeyOf = (name) =>
 /** A firm sees its boxes, so a name must fit exactly one, and a near miss fits none. */
 function firm({ firms }) {
   const known = firms.map((each) => ({ ...each, keys: [each.id, each.name, each.licenceNo].map(firmKeyOf) }));
-  return (cell) => {
+  return remembering((cell) => {
     const key = firmKeyOf(cell);
     const named = known.filter(({ keys, active }) => active && keys.includes(key));
     if (named.length === 1) return { value: named[0].id };
@@ -53,7 +60,7 @@ function firm({ firms }) {
     return key === 'SELF'
       ? {}
       : problemWith(cell, 'is not an active firm. Add it, or leave this column out.');
-  };
+  });
 }
 
 /** For each type of field: given its column, the function that reads a cell as `{ value }` or `{ problem }`. */
@@ -68,7 +75,7 @@ export const READERS = {
     containerNumbersIn(cell).length > 1
       ? problemWith(cell, 'holds more than one number. Give each box its own row.')
       : { value: tidyNumber(textOf(cell).replace(/[./]/g, '')) },
-  sizeType: () => readSizeType,
+  sizeType: () => remembering(readSizeType),
   loadType: oneOf(loadTypeOf, 'FCL or LCL'),
   customsStatus: oneOf(customsStateOf, 'Pending, Filed, Assessed, Duty paid, Out of charge or Held'),
   settled: oneOf(isSettledBy, 'Yes or No'),
