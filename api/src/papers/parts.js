@@ -8,6 +8,10 @@ const PAD = 4;
 const label = (doc, text, x, y, options) =>
   write(pen(doc, 'bold', 7.5, BRAND.muted), text.toUpperCase(), x, y, options);
 
+// Someone's own line breaks could make a value taller than a page.
+const runOn = (text) => String(text).replace(/\s+/g, ' ');
+const MOST_LINES = 8;
+
 export const boxFacts = (visit) => ({
   Container: visit.number,
   'Size and type': `${visit.sizeType} (${SIZE_TYPES[visit.sizeType]}), ${visit.loadType}`,
@@ -17,7 +21,8 @@ export const boxFacts = (visit) => ({
 
 /** Labelled values, `across` to a row. */
 export function facts(doc, values, across = 3) {
-  const entries = Object.entries(values).map(([name, value]) => [name, value || '—']);
+  const shown = (value) => (value.split(/\r\n?|\n/).length > MOST_LINES ? runOn(value) : value);
+  const entries = Object.entries(values).map(([name, value]) => [name, shown(value || '—')]);
   const width = WIDTH / across - 12;
   for (let start = 0; start < entries.length; start += across) {
     const row = entries.slice(start, start + across);
@@ -53,25 +58,34 @@ export async function table(doc, columns, rows, totals = []) {
     doc.y = top + 18;
   }
 
+  /** A figure that is too wide for its column is set smaller, never broken across lines. */
+  function sizeOf(cell, face, { width, align }) {
+    const needed = align === 'right' ? pen(doc, face, 9).widthOfString(cell) + 1 : 0;
+    return needed > width ? (9 * width) / needed : 9;
+  }
+
   async function row(given, face) {
-    // A cell's own line breaks could make it taller than a page.
     const cells = given.map((cell) =>
       [cell]
         .flat()
         .filter((part) => part != null && part !== '')
-        .map((part) => String(part).replace(/\s+/g, ' '))
+        .map(runOn)
         .join('\n'),
     );
+    const sizes = cells.map((cell, index) => sizeOf(cell, face, boxes[index]));
     const height =
       2 * PAD +
-      Math.max(...cells.map((cell, index) => heightOf(pen(doc, face, 9), cell, boxes[index].width)));
+      Math.max(
+        ...cells.map((cell, index) => heightOf(pen(doc, face, sizes[index]), cell, boxes[index].width)),
+      );
     if (makeRoom(doc, height)) {
       headings();
       await letOthersIn();
     }
     const top = doc.y;
     cells.forEach(
-      (cell, index) => cell && write(pen(doc, face, 9), cell, lefts[index] + PAD, top + PAD, boxes[index]),
+      (cell, index) =>
+        cell && write(pen(doc, face, sizes[index]), cell, lefts[index] + PAD, top + PAD, boxes[index]),
     );
     doc.y = top + height;
     rule(doc, doc.y);
