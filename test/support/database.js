@@ -1,16 +1,23 @@
 import { sql } from 'kysely';
 import { vi } from 'vitest';
 
-/** The text of every row, by table. */
-export async function contentsOf(db, except = []) {
-  const tables = (await db.introspection.getTables()).map(({ name }) => name);
-  const contents = {};
-  for (const table of tables.filter((name) => !except.includes(name))) {
-    const { rows } = await sql`select kept::text from ${sql.table(table)} kept order by 1`.execute(db);
-    contents[table] = rows.map(({ kept }) => kept);
-  }
-  return contents;
+async function byTable(db, summary, except = []) {
+  const { rows: tables } =
+    await sql`select tablename from pg_tables where schemaname = 'public' and tablename <> all(${except})`.execute(
+      db,
+    );
+  const each = tables.map(
+    ({ tablename }) => sql`select ${tablename} as name, ${summary} as kept from ${sql.table(tablename)} kept`,
+  );
+  const { rows } = await sql.join(each, sql` union all `).execute(db);
+  return Object.fromEntries(rows.map(({ name, kept }) => [name, kept]));
 }
+
+/** The text of every row, by table. */
+export const contentsOf = (db) => byTable(db, sql`coalesce(array_agg(kept::text), '{}')`);
+
+/** Differs after any insert, update or delete, other than a session's last use and a sign-in's tries. */
+export const fingerprintOf = (db) => byTable(db, sql`sum(xmin::text::bigint)`, ['sessions', 'sign_ins']);
 
 /** Changes a box in a transaction that stays open, and so keeps its lock, until `commit`. */
 export async function slowChangeOf(db, box, columns) {
