@@ -54,6 +54,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const corner = { badge: 4, card: 8, sheet: 16 };
 export const TARGET = 48;
 export const WIDE_FROM = 900;
+export const RAIL_WIDTH = 216;
 
 export const fonts = {
   regular: 'IBMPlexSans_400Regular',

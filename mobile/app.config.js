@@ -1,0 +1,52 @@
+const CAMERA = 'Tallyshed photographs seals, damage, cargo and customs documents for the station’s record.';
+const LIBRARY =
+  'Tallyshed attaches the photos that you choose to a movement, a cargo line or a customs entry.';
+const INK = '#101112';
+
+export default {
+  name: 'Tallyshed',
+  slug: 'tallyshed',
+  scheme: 'tallyshed',
+  version: '1.0.0',
+  description: 'Gate, yard, customs, de-stuffing, delivery and invoices for a container freight station.',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: 'app.tallyshed.station',
+    buildNumber: '1',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: 'app.tallyshed.station',
+    versionCode: 1,
+    // A restored backup would put one phone's queue and cache on another.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: INK,
+    },
+    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: INK },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: INK }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission: LIBRARY, cameraPermission: CAMERA, microphonePermission: false },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    '@react-native-community/datetimepicker',
+  ],
+  extra: { apiUrl: process.env.API_URL },
+};

@@ -1,0 +1,90 @@
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { PullToRefresh } from '../device/PullToRefresh';
+import { useAction } from '../hooks/useAction';
+import { useLayout } from '../hooks/useLayout';
+import { sync } from '../offline/sync.js';
+import { space, useColors } from '../theme';
+import { Stack } from './Layout';
+import { Awaiting } from './States';
+
+const styles = StyleSheet.create({
+  content: { padding: space.md, paddingTop: space.xs, paddingBottom: space.xl },
+  cell: { padding: space.xs },
+  tools: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
+});
+
+const idOf = (item) => item.id;
+
+/** Keys for cards that hold no state: a search then rewrites the cards in view, which is far quicker than replacing them. */
+export const byPlace = (_item, index) => String(index);
+
+/** The search box and chips that stay put above a list. */
+export const ListTools = (props) => <Stack gap="sm" style={styles.tools} {...props} />;
+
+/**
+ * Cards that use the width, with pull-to-refresh. Each item is drawn as `<Card item={item} {...cardProps} />`.
+ * Give `items`, or `pages` for a list that the server answers for. `single` keeps one column.
+ * The list returns to its top when anything in `startsOver` changes.
+ */
+export function List({
+  pages,
+  items = pages?.items,
+  Card,
+  cardProps,
+  keyOf = idOf,
+  empty,
+  head,
+  tail,
+  single,
+  startsOver,
+  ref,
+  ...props
+}) {
+  const dispatch = useDispatch();
+  const { columnsOf } = useLayout();
+  const columns = single ? 1 : columnsOf(340);
+  const pull = useAction(() => Promise.all([dispatch(sync()), pages?.retry()]));
+  const cell = useMemo(() => [styles.cell, { width: `${100 / columns}%` }], [columns]);
+  const renderItem = useCallback(
+    ({ item }) => (
+      <View style={cell}>
+        <Card item={item} {...cardProps} />
+      </View>
+    ),
+    [Card, cardProps, cell],
+  );
+  const ownRef = useRef();
+  const list = ref ?? ownRef;
+  const view = JSON.stringify(startsOver);
+  useEffect(() => list.current.scrollToOffset({ offset: 0, animated: false }), [list, view]);
+  const waiting = pages && (!pages.items || pages.hasMore || pages.problem);
+
+  return (
+    <FlatList
+      key={columns}
+      ref={list}
+      data={items}
+      numColumns={columns}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      initialNumToRender={7}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      refreshControl={
+        <PullToRefresh refreshing={pull.busy} onRefresh={pull.run} tintColor={useColors().muted} />
+      }
+      onEndReached={pages?.more}
+      ListHeaderComponent={head ? <Stack style={styles.cell}>{head}</Stack> : null}
+      ListEmptyComponent={waiting ? null : empty}
+      ListFooterComponent={
+        tail || waiting ? <Stack style={styles.cell}>{tail || <Awaiting {...pages} />}</Stack> : null
+      }
+      {...props}
+    />
+  );
+}

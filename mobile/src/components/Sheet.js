@@ -1,0 +1,94 @@
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAction } from '../hooks/useAction';
+import { useLayout } from '../hooks/useLayout';
+import { corner, space, themed } from '../theme';
+import { Button, IconButton } from './Button';
+import { Row, Stack } from './Layout';
+import { Problem } from './Notice';
+import { Text } from './Text';
+
+const useStyles = themed((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  middle: { justifyContent: 'center' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    backgroundColor: colors.card,
+    borderTopLeftRadius: corner.sheet,
+    borderTopRightRadius: corner.sheet,
+  },
+  dialog: { borderRadius: corner.sheet, marginBottom: space.xl },
+  head: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.sm },
+  scroller: { flexGrow: 0 },
+  body: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
+  foot: { padding: space.lg, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.border },
+}));
+
+/** A layer over the whole app, from edge to edge. */
+export const Overlay = ({ title, onClose, ...props }) => (
+  <Modal
+    transparent
+    statusBarTranslucent
+    navigationBarTranslucent
+    supportedOrientations={['portrait', 'landscape']}
+    aria-label={title}
+    onRequestClose={onClose}
+    {...props}
+  />
+);
+
+/** A sheet from the foot of a phone, or a dialog on a desktop. It is open for as long as it is drawn. */
+export function Sheet({ title, onClose, foot, children }) {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Overlay title={title} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.middle]}>
+        <View
+          style={[styles.sheet, wide && styles.dialog, { marginTop: top + space.xl, paddingBottom: bottom }]}
+        >
+          <Row style={styles.head}>
+            <Text kind="heading" role="heading" aria-level={2} numberOfLines={2} grow>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+          {Boolean(foot) && (
+            <Stack gap="sm" style={styles.foot}>
+              {foot}
+            </Stack>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+/** Asks before something that cannot be taken back. React Native's Alert does nothing in a browser. */
+export function ConfirmSheet({ title, detail, yes, no = 'Go back', kind = 'danger', onConfirm, onClose }) {
+  const action = useAction(async () => {
+    await onConfirm();
+    onClose();
+  });
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text>{detail}</Text>
+      <Problem {...action} />
+      <Stack gap="sm">
+        <Button title={yes} kind={kind} busy={action.busy} onPress={action.run} />
+        <Button title={no} onPress={onClose} />
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import { periodInWords } from '@tallyshed/domain/billing';
+import { amountOf, invoiceTotalsOf, moneyInWords } from '@tallyshed/domain/money';
+import { Line, Lines } from '../../components/Card';
+import { Row, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useStationTime } from '../../hooks/useStation';
+import { space } from '../../theme';
+
+const sumInWords = (line) => `${line.qty} × ${moneyInWords(line.rate)} = ${moneyInWords(amountOf(line))}`;
+
+/** Priced lines and their totals, by the rule that the server uses. With `onLine`, each line opens. */
+export function Charges({ lines, taxRatePct, currency, gateInAt, onLine }) {
+  const time = useStationTime();
+  const { subtotal, tax, total } = invoiceTotalsOf(lines, taxRatePct ?? 0);
+  const totals = {
+    Subtotal: subtotal,
+    [taxRatePct ? `Tax at ${Number(taxRatePct)}%` : 'Tax (no rate yet)']: tax,
+    Total: total,
+  };
+  const detailOf = (line) =>
+    line.unit === 'PER_TONNE' && Number(line.qty) === 0
+      ? 'No weight is tallied yet. Enter the tonnes.'
+      : [sumInWords(line), periodInWords(line, gateInAt, time)].filter(Boolean).join('\n');
+
+  return (
+    <Lines>
+      {lines.map((line, index) => (
+        <Line
+          key={index}
+          title={line.description}
+          detail={detailOf(line)}
+          onPress={onLine && (() => onLine(index))}
+        />
+      ))}
+      {!lines.length && <Line title="No charges" detail="Nothing in the tariff is due for this box." />}
+      <Stack gap="xs" style={{ padding: space.lg }}>
+        {Object.entries(totals).map(([name, amount]) => (
+          <Row key={name} spread wrap>
+            <Text kind={name === 'Total' ? 'heading' : 'body'}>{name}</Text>
+            <Text kind={name === 'Total' ? 'number' : 'figure'}>{moneyInWords(amount, currency)}</Text>
+          </Row>
+        ))}
+      </Stack>
+    </Lines>
+  );
+}
