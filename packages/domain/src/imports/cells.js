@@ -10,7 +10,6 @@ const KEPT_AS_TEXT = /^=?"([^"]+)"$|^'([\d=+\-@].*)$/s;
 
 /** Without padding and text guards. Line breaks stay, since they part two numbers in one cell. */
 export function tidyCell(cell) {
-  if (typeof cell === 'number') return cell;
   return cell
     .normalize()
     .replace(FULL_WIDTH, (letters) => letters.normalize('NFKC'))
