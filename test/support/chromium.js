@@ -10,3 +10,10 @@ export function findChromium() {
     : NAMES.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name)));
   return places.find(existsSync);
 }
+
+export const QUIET_CHROMIUM = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--disable-background-networking',
+  '--disable-component-update',
+];

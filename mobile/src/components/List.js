@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { createElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { PullToRefresh } from '../device/PullToRefresh';
@@ -48,11 +48,7 @@ export function List({
   const pull = useAction(() => Promise.all([dispatch(sync()), pages?.retry()]));
   const cell = useMemo(() => [styles.cell, { width: `${100 / columns}%` }], [columns]);
   const renderItem = useCallback(
-    ({ item }) => (
-      <View style={cell}>
-        <Card item={item} {...cardProps} />
-      </View>
-    ),
+    ({ item }) => <View style={cell}>{createElement(Card, { item, ...cardProps })}</View>,
     [Card, cardProps, cell],
   );
   const ownRef = useRef();

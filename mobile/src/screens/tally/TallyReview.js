@@ -19,6 +19,8 @@ import { asReceived, useTalliedLines, useTallyActions, useTallyStart } from '../
 import { useRecord } from '../../hooks/useVisits';
 import { tallyDraftOf } from '../../offline/drafts.js';
 import { discard as discardEntry } from '../../offline/queue.js';
+import { TallyGuard } from './TallyGuard';
+import { TallyTotals } from './TallyTotals';
 
 /** The tally against the manifest: its lines as they will be sent, what is amiss, and whether it can be completed. */
 function reviewOf(visit, tallied) {
