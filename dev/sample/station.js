@@ -135,6 +135,7 @@ export async function loadSampleStation(server) {
   const staff = await staffStation(server);
   await layOutStation(staff.admin);
   await setTariff(staff.admin, TARIFF);
+  await staff.admin.post('/station/checklist', { step: 'stock', skipped: true });
 
   const steps = stepsAt({ ...staff, clock });
   const happenings = happeningsAt(staff, steps, clock);

@@ -30,6 +30,11 @@
         outline: 2px solid light-dark(#b4400a, #ff9257);
         outline-offset: -2px;
       }
+      /* On a field, orange would be mistaken for the red of an error. */
+      input:focus-visible,
+      textarea:focus-visible {
+        outline-color: light-dark(#101112, #f4f4f2);
+      }
     </style>
   </head>
   <body>

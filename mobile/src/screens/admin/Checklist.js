@@ -13,7 +13,7 @@ function Step({ step, done, skipped }) {
   const [navigation, write] = [useNavigation(), useWrite()];
   const { title, detail, to } = SETUP_SCREENS[step];
   const state =
-    (done && { icon: 'checkmark-circle', ink: 'good', detail: 'Done' }) ||
+    (done && { icon: 'checkmark-circle', ink: 'good', detail: null, label: `${title}: done` }) ||
     (skipped && { icon: 'remove-circle-outline', ink: 'muted', detail: 'Skipped' });
   const verb = skipped ? 'Resume' : 'Skip';
   return (

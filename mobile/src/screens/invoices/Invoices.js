@@ -54,7 +54,12 @@ const InvoiceCard = memo(function InvoiceCard({ item: invoice }) {
   const [navigation, time, { station }] = [useNavigation(), useStationTime(), useSetup()];
   const currency = invoice.currency ?? station.currency;
   const foot = invoice.status === 'ISSUED' && (
-    <MarkPaidButton kind="link" label={`Mark ${invoice.number} paid`} invoice={invoice} currency={currency} />
+    <MarkPaidButton
+      kind="link"
+      label={`Mark paid: ${invoice.number}`}
+      invoice={invoice}
+      currency={currency}
+    />
   );
   return (
     <TapCard onPress={() => navigation.navigate('Invoice', { id: invoice.id })} foot={foot}>

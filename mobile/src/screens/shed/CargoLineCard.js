@@ -5,7 +5,7 @@ import { weightInWords } from '@tallyshed/domain/money';
 import { missedLine, relocation } from '@tallyshed/domain/schemas/cargo';
 import { CONDITIONS } from '@tallyshed/domain/vocabulary';
 import { counted, dotted } from '@tallyshed/domain/words';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Facts, TapCard } from '../../components/Card';
 import { TextField } from '../../components/fields/TextField';
@@ -111,24 +111,17 @@ function LineSheet({ line, visit, onClose }) {
 
 /** Cargo in the shed. In a list across boxes, each line brings its own `visit`. */
 export const CargoLineCard = memo(function CargoLineCard({ item: line, visit = line.visit }) {
+  const [open, setOpen] = useState(false);
   const stay = `${counted(daysInShed(visit, useNow()), 'day')} in the shed`;
+  const note = line.deliveredPackages > 0 && `${line.deliveredPackages} of ${line.packages} delivered`;
   return (
-    <Opener as={LineButton} line={line} visit={visit} stay={stay}>
-      {(close) => <LineSheet line={line} visit={visit} onClose={close} />}
-    </Opener>
+    <>
+      <TapCard onPress={() => setOpen(true)}>
+        <Goods line={line} count={balanceOf(line)} note={note} />
+        {line.visit && <Text kind="small">{dotted(visit.number, stay)}</Text>}
+        {line.visit && <HoldBanner visit={visit} />}
+      </TapCard>
+      {open && <LineSheet line={line} visit={visit} onClose={() => setOpen(false)} />}
+    </>
   );
 });
-
-function LineButton({ line, visit, stay, onPress }) {
-  return (
-    <TapCard onPress={onPress}>
-      <Goods
-        line={line}
-        count={`${balanceOf(line)} of ${line.packages}`}
-        note={line.deliveredPackages > 0 && `${line.deliveredPackages} delivered`}
-      />
-      {line.visit && <Text kind="small">{dotted(visit.number, stay)}</Text>}
-      {line.visit && <HoldBanner visit={visit} />}
-    </TapCard>
-  );
-}

@@ -19,8 +19,8 @@ export const searchLines = searchBy((line) => [
 export const totalsInWords = ({ lines, packages, weightKg }) =>
   dotted(counted(lines, 'line'), counted(packages, 'package'), weightInWords(weightKg));
 
-/** A line of cargo, wherever it is listed. `count` words its packages when that is more than one number. */
-export function Goods({ line, count = groupDigits(line.packages), note }) {
+/** A line of cargo, wherever it is listed. In the shed it shows its balance as `count`, with a `note`. */
+export function Goods({ line, count = line.packages, note }) {
   const amiss = discrepanciesOf(line);
   const papers = dotted(line.houseBl, line.consignee, line.description);
   return (
@@ -29,7 +29,7 @@ export function Goods({ line, count = groupDigits(line.packages), note }) {
         {line.marks}
       </Text>
       <Text>
-        <Text kind="number">{count}</Text>{' '}
+        <Text kind="number">{groupDigits(count)}</Text>{' '}
         {dotted(line.packageType, note ?? weightInWords(line.weightKg), line.warehouseLoc)}
       </Text>
       {papers !== '' && (

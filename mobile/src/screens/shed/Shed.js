@@ -57,7 +57,7 @@ export function Shed({ params, navigation }) {
     <Screen
       overline="De-stuffing"
       title="Shed"
-      actions={view && <DownloadButton title="CSV" label="Download shed stock" request={shedStock()} />}
+      actions={view && <DownloadButton title="CSV" label="Shed stock as CSV" request={shedStock()} />}
       fixed
     >
       <ListTools>

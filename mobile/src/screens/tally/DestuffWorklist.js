@@ -54,7 +54,7 @@ const JobCard = memo(function JobCard({ item: { id, number, visit, underWay, ver
     <VisitCard
       item={visit}
       badge={badge}
-      detail={dotted(manifest, visit.gateInAt && `in ${spanInWords(visit.gateInAt, now)} ago`)}
+      detail={dotted(manifest, visit.gateInAt && `${spanInWords(visit.gateInAt, now)} on site`)}
       foot={foot}
     />
   );

@@ -115,7 +115,7 @@ function TallyList({ visit, navigation }) {
       <ListTools>
         <Row>
           <Stack grow>
-            <SearchBox value={typed} onChange={setTyped} placeholder="Marks, B/L or name" />
+            <SearchBox value={typed} onChange={setTyped} placeholder="Find a line" />
           </Stack>
           <Stack style={{ maxWidth: '45%' }}>
             <LocationChip visit={visit} onPress={() => setPlacing({})} />
