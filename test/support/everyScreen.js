@@ -40,6 +40,7 @@ export const everyScreen = ({ onRoad, held, ready, inShed, atPort, draft, issued
   ['TallyReview', `/containers/${ready}/tally/review`, 'Seal as found'],
   ['Delivery', `/containers/${inShed}/delivery`, 'Customs gate open'],
   ['SeveralBoxes', `/gate/several?type=PORT_LOADING&ids=${atPort}`, 'Port terminal'],
+  ['Import', '/import/vessel-list', 'Choose a file'],
   ['Worklist', '/lists/awaitingCustoms', 'On hold'],
   ['Yard', '/yard', 'Long stay'],
   ['Attention', '/attention', 'Acknowledge'],

@@ -15,5 +15,5 @@ export async function readProgress({ db, params }) {
   const label = labelOf(params.id);
   const { rows } = await sql`
     select application_name from pg_stat_activity where starts_with(application_name, ${label})`.execute(db);
-  return { saved: Number(rows[0]?.applicationName.slice(label.length) ?? 0) };
+  return { running: rows.length > 0, saved: Number(rows[0]?.applicationName.slice(label.length) ?? 0) };
 }

@@ -30,7 +30,9 @@ export const preview = z
         line: count,
         state,
         values: z.looseObject({}),
-        problems: z.array(z.object({ field: field.optional(), message: text })),
+        problems: z.array(
+          z.object({ field: field.optional(), message: text, blank: z.boolean().optional() }),
+        ),
         note: text.optional(),
       }),
     ),
@@ -39,4 +41,4 @@ export const preview = z
 
 export const outcome = z.object({ imported: count, leftOut: count, containers: count, lines: count });
 
-export const progress = z.object({ saved: count });
+export const progress = z.object({ running: z.boolean(), saved: count });

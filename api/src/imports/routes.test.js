@@ -165,7 +165,7 @@ test('progress can be read while the transaction is open, and ends with it', asy
   const progress = () => station.operator.get(`/imports/progress/${progressId}`);
   await station.db.transaction().execute(async (db) => {
     await reportProgress({ db, body: { progressId } }, LIMITS.importRows);
-    expect(await progress()).toEqual({ saved: LIMITS.importRows });
+    expect(await progress()).toEqual({ running: true, saved: LIMITS.importRows });
   });
-  expect(await progress()).toEqual({ saved: 0 });
+  expect(await progress()).toEqual({ running: false, saved: 0 });
 });

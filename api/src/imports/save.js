@@ -100,6 +100,7 @@ async function takeTurn(call) {
 }
 
 export async function importList(call) {
+  await reportProgress(call, 0);
   const list = await readList(call);
   const box = await takeTurn(call);
   const { rows } = await previewOf(call, list, box);

@@ -35,6 +35,7 @@ export const STACKED = {
   TallyReview: { path: 'containers/:id/tally/review', title: 'Review tally', may: 'handleContainers' },
   Delivery: { path: 'containers/:id/delivery', title: 'Delivery', may: 'handleContainers' },
   SeveralBoxes: { path: 'gate/several', title: 'Several boxes', may: 'handleContainers' },
+  Import: { path: 'import/:kind', title: 'Import', may: 'handleContainers' },
   Worklist: { path: 'lists/:name', title: 'Containers' },
   Yard: { path: 'yard', title: 'Yard', icon: 'grid', may: 'seeWholeStation' },
   Attention: { path: 'attention', title: 'Needs attention', may: 'seeWholeStation' },

@@ -18,6 +18,7 @@ export { Registers } from './gate/Registers';
 export { SeveralBoxes } from './gate/SeveralBoxes';
 export { NoSuchPage } from './home/NoSuchPage';
 export { Worklist } from './home/Worklist';
+export { Import } from './imports/Import';
 export { Invoice } from './invoices/Invoice';
 export { Invoices } from './invoices/Invoices';
 export { Tariff } from './invoices/Tariff';

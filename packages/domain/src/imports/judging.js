@@ -5,7 +5,9 @@ export function checked(row, schema, input = row.values) {
   const { data, error } = schema.safeParse(input);
   const problems = [...row.problems];
   for (const { path, message } of error?.issues ?? []) {
-    if (!problems.some(({ field }) => field === path[0])) problems.push({ field: path[0], message });
+    const [field] = path;
+    if (!problems.some((problem) => problem.field === field))
+      problems.push({ field, message, ...(input[field] === undefined && { blank: true }) });
   }
   return { ...row, values: { ...row.values, ...data }, problems };
 }

@@ -33,7 +33,7 @@ function fieldReader(kind, field, { columns }, { defaults = {}, wayByField, ...s
     const cell = isGiven(field, own) ? own : defaults[field] || '';
     if (cell === '')
       return mustBeKnown && saysUnknown(own)
-        ? { problem: `${quoted(own)} is not a value. Fill this in.` }
+        ? { problem: `${quoted(own)} is not a value. Fill this in.`, blank: true }
         : {};
     if (GARBLED.test(cell))
       return {
@@ -68,8 +68,8 @@ export function readRows(kind, table, context) {
     const cells = withBoxDetails(row.cells);
     const [values, problems] = [{}, []];
     for (const [field, read] of readers) {
-      const { value, problem } = read(cells);
-      if (problem) problems.push({ field, message: problem });
+      const { value, problem, ...more } = read(cells);
+      if (problem) problems.push({ field, message: problem, ...more });
       else if (value !== undefined) values[field] = value;
     }
     const countedIn = values.packages && unitOf(cells[packagesAt]);

@@ -1,9 +1,23 @@
 import * as z from 'zod';
 import { FIELDS } from '../imports/fields.js';
-import { DATE_ORDERS, DECIMAL_MARKS } from '../imports/kinds.js';
+import { DATE_ORDERS, DECIMAL_MARKS, IMPORT_KINDS } from '../imports/kinds.js';
 import { LIMITS } from '../limits.js';
+import { manifestLine } from './cargo.js';
+import { containerFields } from './containers.js';
 import { newCustomsEntry } from './customs.js';
-import { flag, id, instant, listOf, oneOf, optionalText, reason, wholeNumber } from './fields.js';
+import {
+  across,
+  flag,
+  id,
+  instant,
+  listOf,
+  oneOf,
+  optionalText,
+  orBlank,
+  reason,
+  text,
+  wholeNumber,
+} from './fields.js';
 
 export const openingBalance = z.object({
   gateInAt: instant,
@@ -60,3 +74,29 @@ export const importChoices = z
     progressId: id,
   })
   .partial();
+
+const SETTABLE = { ...manifestLine.shape, ...containerFields.shape, settled: text() };
+
+/** The step that confirms a preview's columns: its questions answered, and each value that has no column set. */
+export function columnsForm(kind, preview) {
+  const { settable, required } = IMPORT_KINDS[kind];
+  // "12 CTNS" gives the package type with no column of its own.
+  const isImplied = (field) =>
+    field === 'packageType' && preview.rows.some(({ values }) => values.packageType);
+  return z
+    .looseObject(Object.fromEntries(settable.map((field) => [field, orBlank(SETTABLE[field])])))
+    .check(
+      ...settable
+        .filter((field) => required.includes(field) && !isImplied(field))
+        .map((field) =>
+          across(
+            field,
+            'Set this, or choose its column.',
+            (form) => form[field] || form.columns.includes(field),
+          ),
+        ),
+      ...preview.questions.map(({ name, field }) =>
+        across(name, 'Choose one.', (form) => form[name] || !form.columns.includes(field)),
+      ),
+    );
+}
