@@ -1,9 +1,28 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { parseEnv } from 'node:util';
+
 const CAMERA = 'Tallyshed photographs seals, damage, cargo and customs documents for the station’s record.';
 const LIBRARY =
   'Tallyshed attaches the photos that you choose to a movement, a cargo line or a customs entry.';
 const INK = '#101112';
 
-export default {
+// Expo's template and libraries bring these along, for features that the app does not use.
+const UNUSED_PERMISSIONS = [
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'ACCESS_WIFI_STATE',
+];
+
+/** Expo looks for `.env` only beside this file, and Xcode passes on nothing from the shell. */
+function apiUrlFor(projectRoot) {
+  const file = join(projectRoot, '../.env');
+  return process.env.API_URL ?? parseEnv(existsSync(file) ? readFileSync(file, 'utf8') : '').API_URL;
+}
+
+export default ({ projectRoot }) => ({
   name: 'Tallyshed',
   slug: 'tallyshed',
   scheme: 'tallyshed',
@@ -27,7 +46,7 @@ export default {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: INK,
     },
-    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: INK },
   plugins: [
@@ -48,5 +67,5 @@ export default {
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
   ],
-  extra: { apiUrl: process.env.API_URL },
-};
+  extra: { apiUrl: apiUrlFor(projectRoot) },
+});

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { dateInWords } from '@tallyshed/domain/stationTime';
 import { useState } from 'react';
-import { Platform, Pressable, Text } from 'react-native';
+import { Keyboard, Platform, Pressable, Text } from 'react-native';
 
 /**
  * Picks a date (`YYYY-MM-DD`), or with `withTime` a wall-clock time (`YYYY-MM-DDTHH:mm`), starting from `start`.
@@ -13,6 +13,7 @@ export function DateInput({ label, value, start, withTime, onChange, style, text
   const take = (_event, date) => onChange(date.toISOString().slice(0, withTime ? 16 : 10));
 
   function open() {
+    Keyboard.dismiss();
     if (Platform.OS === 'ios') {
       if (!value) onChange(start);
       return setUnfolded(!unfolded);
@@ -39,7 +40,9 @@ export function DateInput({ label, value, start, withTime, onChange, style, text
         onPress={open}
         style={({ pressed }) => [style, pressed && { opacity: 0.6 }]}
       >
-        <Text style={textStyle}>{words}</Text>
+        <Text maxFontSizeMultiplier={2} style={textStyle}>
+          {words}
+        </Text>
       </Pressable>
       {unfolded && (
         <DateTimePicker
