@@ -152,7 +152,9 @@ test('a refused file says what to do, and lost signal loses nothing', async ({ s
   await operator.sees(/^A PDF cannot be imported/);
 
   await operator.fill({ 'Paste rows': pasted(sheetOf([vesselRow(1), vesselRow(2, { Seal: '#N/A' })])) });
-  await operator.tap('Read the pasted rows');
+  await operator.tap('Read the pasted rows', 'Preview');
+  await operator.sees(/“#N\/A” is not a value/);
+  await operator.tap('Back to the columns');
   await operator.fill({ 'Seal number': 'NO SEAL' });
   await operator.tap('Preview');
   await operator.sees('Import 2 rows');

@@ -3,12 +3,13 @@ import { allow, refuse } from '@tallyshed/domain/verdict';
 import { counted } from '@tallyshed/domain/words';
 import { useMemo, useState } from 'react';
 import { ActionButton } from '../../components/ActionButton';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { Chips } from '../../components/Chips';
-import { Grid, Row } from '../../components/Layout';
+import { Row, Stack } from '../../components/Layout';
 import { List } from '../../components/List';
 import { Problem } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { space } from '../../theme';
 import { LeftOutButton } from './Outcome';
 import { RowCard, SkippedCard } from './RowCard';
 import { StepHeading } from './StepHeading';
@@ -43,20 +44,27 @@ export function PreviewStep({ kind, flow, head }) {
           <ActionButton title="Check the list again" icon="refresh" act={() => flow.choose({})} />
         )}
       </Problem>
-      <Grid>
-        <Button title="Columns" icon="arrow-back" onPress={() => flow.change({ step: 'columns' })} />
-        <Button
-          title={`Import ${counted(lines.length, 'row')}`}
-          kind="primary"
-          verdict={verdictOf(flow)}
-          onPress={saving.run}
+      <Row top>
+        <IconButton
+          label="Back to the columns"
+          kind="secondary"
+          icon="arrow-back"
+          onPress={() => flow.change({ step: 'columns' })}
         />
-      </Grid>
+        <Stack grow>
+          <Button
+            title={`Import ${counted(lines.length, 'row')}`}
+            kind="primary"
+            verdict={verdictOf(flow)}
+            onPress={saving.run}
+          />
+        </Stack>
+      </Row>
     </>
   );
   const heading = (
     <>
-      <Row wrap spread>
+      <Row gap="none" wrap spread style={{ marginTop: space.sm }}>
         <StepHeading number={3} title="Check the rows" detail="Nothing is saved until you import." />
         <LeftOutButton flow={flow} kind="link" />
       </Row>

@@ -53,7 +53,7 @@ export function SourceStep({ kind, flow, head }) {
       <StepHeading number={1} title="Choose a file, or paste" detail={PURPOSES[kind]} />
       <Labelled
         label="Paste rows"
-        hint={`Copy them from a spreadsheet, headings too. Or choose an XLSX or CSV file of up to ${inMegabytes(LIMITS.importBytes)} and ${counted(mostRows, 'row')}. Any layout will do.`}
+        hint={`Copy them from a spreadsheet, headings too. Or choose an XLSX or CSV file of up to ${inMegabytes(LIMITS.importBytes)} and ${counted(mostRows, 'row')}, with its columns in any order.`}
       >
         <Input
           label="Paste rows"

@@ -8,8 +8,11 @@ const FULL_WIDTH = /[\uff01-\uff5e]+/g;
 // How spreadsheets, and our own downloads, make a cell stay text: ="0042" and '0042.
 const KEPT_AS_TEXT = /^=?"([^"]+)"$|^'([\d=+\-@].*)$/s;
 
+const ALREADY_TIDY = /^\w( ?[!-~])*$/;
+
 /** Without padding and text guards. Line breaks stay, since they part two numbers in one cell. */
 export function tidyCell(cell) {
+  if (ALREADY_TIDY.test(cell)) return cell;
   return cell
     .normalize()
     .replace(FULL_WIDTH, (letters) => letters.normalize('NFKC'))

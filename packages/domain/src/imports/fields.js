@@ -42,5 +42,7 @@ export const FIELDS = {
 /** Why a row is not ready, or what is worth knowing about one that is. */
 export const causesOf = ({ problems, note }) =>
   problems.length
-    ? problems.map(({ field, message }) => (field ? `${FIELDS[field].label}: ${message}` : message))
+    ? problems.map(({ field, message }) =>
+        field && field !== 'checkDigitReason' ? `${FIELDS[field].label}: ${message}` : message,
+      )
     : [note].filter(Boolean);

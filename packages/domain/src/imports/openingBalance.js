@@ -25,17 +25,14 @@ export function openingBalanceOf(rows, { tariff, now }) {
   const customsStatus = customsStatusOf(entries);
   const stage = (destuffedAt && 'DESTUFFED') || (isCleared({ customsStatus }) ? 'CLEARED' : 'IN_YARD');
 
-  const visit = {
-    ...FRESH_VISIT,
-    ...box,
-    ...openingPositionOf(opening),
+  const visit = Object.assign({}, FRESH_VISIT, box, openingPositionOf(opening), {
     ...(customsStatus === 'HELD' ? { status: 'HOLD', priorStatus: stage, heldAt: now } : { status: stage }),
     opening,
     customsStatus,
     destuffedAt,
     destuffEnabled: Boolean(destuffedAt) && box.loadType === 'FCL',
     invoiceGate: invoiceGateOf([], opening),
-  };
+  });
   visit.settledDays = settledDaysOf({ visit, tariff, billed: [] });
   const cargoLines = destuffedAt
     ? lines.map((line, index) => cargoLineOf({ ...tallyLine.parse(line), lineNo: index + 1 }))

@@ -1,11 +1,11 @@
 import { timingRefusal } from '../elapsed.js';
+import { LIMITS } from '../limits.js';
 import { tallyLine } from '../schemas/cargo.js';
 import { openingBalance, openingEntry } from '../schemas/imports.js';
+import { counted } from '../words.js';
 import { checked, contradictionsOf, goodsKeyOf, needingAttention, ready, there } from './judging.js';
 import { NOT_CLEARED } from './tradeWords.js';
 import { checkBox, FIXED_FOR_A_BOX, repeatOf, stillHere } from './vesselList.js';
-import { LIMITS } from '../limits.js';
-import { counted } from '../words.js';
 
 const FIXED_FOR_A_STAY = [...FIXED_FOR_A_BOX, ...Object.keys(openingBalance.shape)];
 
