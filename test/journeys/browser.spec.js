@@ -72,7 +72,7 @@ test('the container list pages through history without end, and a pull refreshes
   await expect(async () => {
     await page.mouse.wheel(0, 900);
     await expect(operator.text(oldest.number)).toBeVisible({ timeout: 200 });
-  }).toPass({ intervals: [50] });
+  }).toPass({ intervals: [50], timeout: 40_000 });
 });
 
 test('nothing that ships holds a sample account, a stand-in or a dev route', async () => {

@@ -1,4 +1,4 @@
-import { createElement, useCallback, useEffect, useMemo, useRef } from 'react';
+import { createElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { PullToRefresh } from '../device/PullToRefresh';
@@ -55,6 +55,11 @@ export function List({
   const list = ref ?? ownRef;
   const view = JSON.stringify(startsOver);
   useEffect(() => list.current.scrollToOffset({ offset: 0, animated: false }), [list, view]);
+  // The end is reported once, perhaps while a page is on its way or after one that added nothing new.
+  const [endSeenAt, setEndSeenAt] = useState(null);
+  useEffect(() => {
+    if (endSeenAt === items?.length) pages?.more();
+  });
   const waiting = pages && (!pages.items || pages.hasMore || pages.problem);
 
   return (
@@ -74,7 +79,10 @@ export function List({
       refreshControl={
         <PullToRefresh refreshing={pull.busy} onRefresh={pull.run} tintColor={useColors().muted} />
       }
-      onEndReached={pages?.more}
+      onEndReached={pages ? () => setEndSeenAt(items?.length) : undefined}
+      onEndReachedThreshold={1}
+      // Android closes the sheet of a card that it clips, as when the keyboard shortens the list.
+      removeClippedSubviews={false}
       ListHeaderComponent={head ? <Stack style={styles.cell}>{head}</Stack> : null}
       ListEmptyComponent={waiting ? null : empty}
       ListFooterComponent={

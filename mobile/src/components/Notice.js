@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { isPassing } from '../services/http.js';
 import { corner, space } from '../theme';
 import { useTones } from './Badge';
@@ -15,6 +16,10 @@ const styles = StyleSheet.create({
 
 /** Something to know before going on. `children` are the buttons that deal with it. */
 export function Notice({ tone = 'info', title, detail, children }) {
+  // On a phone, the alert role alone is not read out.
+  useEffect(() => {
+    if (tone === 'danger') AccessibilityInfo.announceForAccessibility(title);
+  }, [tone, title]);
   return (
     <Stack gap="sm" role={tone === 'danger' ? 'alert' : 'status'} style={[styles.notice, useTones()[tone]]}>
       <Row top>

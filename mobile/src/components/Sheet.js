@@ -1,5 +1,6 @@
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlay } from '../device/Overlay';
 import { useAction } from '../hooks/useAction';
 import { useLayout } from '../hooks/useLayout';
 import { corner, space, themed } from '../theme';
@@ -26,19 +27,6 @@ const useStyles = themed((colors) => ({
   body: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
   foot: { padding: space.lg, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.border },
 }));
-
-/** A layer over the whole app, from edge to edge. */
-export const Overlay = ({ title, onClose, ...props }) => (
-  <Modal
-    transparent
-    statusBarTranslucent
-    navigationBarTranslucent
-    supportedOrientations={['portrait', 'landscape']}
-    aria-label={title}
-    onRequestClose={onClose}
-    {...props}
-  />
-);
 
 /** A sheet from the foot of a phone, or a dialog on a desktop. It is open for as long as it is drawn. */
 export function Sheet({ title, onClose, foot, children }) {

@@ -6,6 +6,7 @@ import {
   useIsFocused,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { dotted } from '@tallyshed/domain/words';
 import { useEffect, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
@@ -16,7 +17,7 @@ import { BottomTabs, SideRail } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
-const NO_HEADER = { headerShown: false };
+const screenOptions = ({ route }) => ({ headerShown: false, title: ROUTES[route.name]?.title });
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -35,7 +36,7 @@ function Tabs() {
     !wide && <BottomTabs current={state.routes[state.index].name} onOpen={navigation.navigate} />;
   return (
     <Tab.Navigator
-      screenOptions={NO_HEADER}
+      screenOptions={screenOptions}
       backBehavior="fullHistory"
       tabBar={tabBar}
       screenLayout={({ children }) => <InFrontOnly>{children}</InFrontOnly>}
@@ -64,9 +65,7 @@ function WithRail({ state, navigation, children }) {
   );
 }
 
-const documentTitle = {
-  formatter: (_options, route) => `${ROUTES[route?.name]?.title ?? 'Home'} · Tallyshed`,
-};
+const documentTitle = { formatter: (options) => dotted(options?.title, 'Tallyshed') };
 
 export function Navigation() {
   const { ground } = useColors();
@@ -82,7 +81,7 @@ export function Navigation() {
 
   return (
     <NavigationContainer linking={linking} documentTitle={documentTitle} theme={theme}>
-      <Stack.Navigator screenOptions={NO_HEADER} layout={(props) => <WithRail {...props} />}>
+      <Stack.Navigator screenOptions={screenOptions} layout={(props) => <WithRail {...props} />}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.keys(STACKED).map((name) => (
           <Stack.Screen key={name} name={name} component={RouteScreen} />

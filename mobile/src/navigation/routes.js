@@ -61,6 +61,8 @@ const pathsOf = (routes) =>
 
 export const linking = {
   prefixes: ['tallyshed://'],
+  // A phone's sign-in link is for the sign-in screen alone.
+  filter: (link) => !link.includes('/signed-in'),
   config: {
     initialRouteName: 'Tabs',
     screens: {

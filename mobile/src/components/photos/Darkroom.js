@@ -1,9 +1,10 @@
+import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlay } from '../../device/Overlay';
 import { night, space } from '../../theme';
 import { IconButton } from '../Button';
 import { Row, Stack } from '../Layout';
-import { Overlay } from '../Sheet';
 import { Text } from '../Text';
 
 const styles = StyleSheet.create({
@@ -18,6 +19,7 @@ export function Darkroom({ title, onClose, controls, children }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay title={title} onClose={onClose}>
+      <StatusBar style="light" />
       <View style={[styles.room, { paddingTop: top, paddingBottom: bottom }]}>
         <Row style={styles.head}>
           <Text kind="heading" grow style={styles.title}>

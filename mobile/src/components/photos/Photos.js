@@ -34,7 +34,7 @@ export function Photo({ photo, fit, label }) {
 
   if (source === null) {
     return (
-      <View role="img" aria-label="This photo needs a connection" style={styles.missing}>
+      <View accessible role="img" aria-label="This photo needs a connection" style={styles.missing}>
         <Icon name="cloud-offline-outline" color={night.outline} size={28} />
       </View>
     );
