@@ -22,6 +22,9 @@ const ID = /[0-9a-f-]{36}/;
 
 export const endpointNameOf = (method, path) => `${method} ${path.split('?')[0].replace(ID, ':id')}`;
 
+export const jsonResponse = (status, text) =>
+  new Response(text, { status, headers: { 'content-type': 'application/json' } });
+
 function checked(schema, given) {
   const { data, error } = schema?.safeParse(given) ?? { data: given };
   if (!error) return data;
@@ -72,14 +75,12 @@ export function createStandIn() {
     // Expo's fetch words an abort as it does a lost connection.
     if (fault === 'timeout' || fault === 'offline') throw new Error('fetch failed');
 
-    const json = (status, text) =>
-      new Response(text, { status, headers: { 'content-type': 'application/json' } });
     try {
       if (fault) throw REFUSALS[fault];
       if (!ENDPOINTS[name]) throw notFound();
-      return json(ENDPOINTS[name].status ?? 200, replyTo(ENDPOINTS[name], new URL(url), request));
+      return jsonResponse(ENDPOINTS[name].status ?? 200, replyTo(ENDPOINTS[name], new URL(url), request));
     } catch (error) {
-      if (error instanceof Refusal) return json(error.status, JSON.stringify(error.body));
+      if (error instanceof Refusal) return jsonResponse(error.status, JSON.stringify(error.body));
       // The app would take this for a lost connection, and hide it.
       console.error(error);
       throw error;

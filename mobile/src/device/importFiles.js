@@ -20,6 +20,7 @@ export async function pickList() {
 export function partOfText(text) {
   const part = placeForList();
   part.create();
-  part.write(text);
+  // As bytes, so that no native string conversion can drop a byte-order mark.
+  part.write(new TextEncoder().encode(text));
   return part;
 }
