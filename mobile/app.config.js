@@ -5,6 +5,7 @@ import { parseEnv } from 'node:util';
 const CAMERA = 'Tallyshed photographs seals, damage, cargo and customs documents for the station’s record.';
 const LIBRARY =
   'Tallyshed attaches the photos that you choose to a movement, a cargo line or a customs entry.';
+const LOCAL_NETWORK = 'Tallyshed connects to the station’s server when it is on the same network.';
 const INK = '#101112';
 
 // Expo's template and libraries bring these along, for features that the app does not use.
@@ -34,6 +35,7 @@ export default ({ projectRoot }) => ({
     bundleIdentifier: 'app.tallyshed.station',
     buildNumber: '1',
     supportsTablet: true,
+    infoPlist: { NSLocalNetworkUsageDescription: LOCAL_NETWORK },
     config: { usesNonExemptEncryption: false },
   },
   android: {
