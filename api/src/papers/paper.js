@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { BRAND, MARK } from '@tallyshed/domain/brand';
 import { dotted } from '@tallyshed/domain/words';
+import * as fontkit from 'fontkit';
 import PDFDocument from 'pdfkit';
 import { FONTS } from '../fonts.js';
 import { Download } from '../http/downloads.js';
@@ -10,8 +11,8 @@ export const LEFT = 40;
 export const WIDTH = 515;
 const VOID_RED = '#A3122A';
 
-// The mono face would join "->" or "..." in someone's marks into a programmer's symbol.
-const AS_TYPED = { calt: false, liga: false };
+// Parsed once: reading a face's tables takes several times longer than writing a paper with it.
+const FACES = Object.entries(FONTS).map(([face, bytes]) => [face, fontkit.create(bytes)]);
 
 export const pen = (doc, face, size, color = BRAND.ink) => doc.font(face).fontSize(size).fillColor(color);
 
@@ -20,11 +21,9 @@ const printable = (text) =>
     .replace(/\r\n?/g, '\n')
     .replaceAll('\t', ' ');
 
-export const write = (doc, text, x, y, options) =>
-  doc.text(printable(text), x, y, { features: { ...AS_TYPED }, ...options });
+export const write = (doc, text, x, y, options) => doc.text(printable(text), x, y, options);
 
-export const heightOf = (doc, text, width) =>
-  doc.heightOfString(printable(text), { features: { ...AS_TYPED }, width });
+export const heightOf = (doc, text, width) => doc.heightOfString(printable(text), { width });
 
 export const rule = (doc, y, color = BRAND.rule) =>
   doc
@@ -103,7 +102,7 @@ export async function paper(call, station, about, fill) {
     lang: 'en',
     info: { Title: name, Creator: 'Tallyshed' },
   });
-  for (const [face, bytes] of Object.entries(FONTS)) doc.registerFont(face, bytes);
+  for (const [face, font] of FACES) doc.registerFont(face, font);
   heading(doc, station, await readLogo(call, station), about);
   await fill(doc);
   footers(doc, about);
