@@ -21,3 +21,8 @@ test.each([
 test('a file with no rows still has its headings', async () => {
   expect(await written([])).toBe('\ufeffText\r\n');
 });
+
+test.each([249, 250, 1001])('a file of %i rows has each once, under one byte-order mark', async (length) => {
+  const rows = Array.from({ length }, (_, index) => `Row ${index}`);
+  expect(await written(rows)).toBe(`\ufeff${['Text', ...rows].join('\r\n')}\r\n`);
+});

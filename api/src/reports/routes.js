@@ -27,10 +27,26 @@ const BOX = {
   Consignee: (row) => row.consignee,
 };
 
+const MOVEMENT = [
+  'id',
+  'at',
+  'type',
+  'location',
+  'truckNo',
+  'driver',
+  'sealIntact',
+  'sealNo',
+  'expectedSealNo',
+  'damage',
+  'remark',
+  'deliveryId',
+  'enteredLate',
+];
+
 function gateRegister(call, time) {
   const movements = containersSeenBy(call)
     .innerJoin('movements', 'containerId', 'containers.id')
-    .selectAll('movements')
+    .select(MOVEMENT.map((column) => `movements.${column}`))
     .select(['number', 'sizeType', 'loadType', 'vesselVoyage', 'blNumber', 'consignee'])
     .select(sql`(select name from users where users.id = user_id)`.as('userName'))
     .select(sql`(select gate_pass_no from deliveries where deliveries.id = delivery_id)`.as('gatePassNo'))
