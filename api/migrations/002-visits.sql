@@ -3,6 +3,10 @@ CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE DOMAIN visit_status AS text
   CHECK (VALUE IN ('AT_PORT', 'LOADED', 'IN_TRANSIT', 'IN_YARD', 'CLEARED', 'DESTUFFED', 'DELIVERED', 'HOLD'));
 
+-- Every one or two characters of a text, for searches too short to have a trigram.
+CREATE FUNCTION short_pieces(whole text) RETURNS text[] LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN string_to_array(whole, NULL) || ARRAY(SELECT substr(whole, generate_series(1, length(whole) - 1), 2));
+
 -- One row for each visit. Whatever changes a visit or its records locks this row first.
 CREATE TABLE containers (
   id uuid PRIMARY KEY,
@@ -73,11 +77,15 @@ CREATE UNIQUE INDEX containers_current_visit ON containers (number) WHERE gate_o
 CREATE INDEX ON containers (arrival_date, id);
 CREATE INDEX ON containers (status, arrival_date, id);
 CREATE INDEX ON containers (cha_firm_id, arrival_date, id);
-CREATE INDEX ON containers (closed_at);
+CREATE INDEX ON containers (closed_at, status);
 CREATE INDEX ON containers (changed_xid);
 CREATE INDEX containers_opening_stock ON containers (id) WHERE opening IS NOT NULL;
 CREATE INDEX ON containers (delivered_at) WHERE delivered_at IS NOT NULL;
 CREATE INDEX containers_search ON containers USING gin (search_key gin_trgm_ops) WITH (fastupdate = off);
+CREATE INDEX containers_short_search ON containers USING gin (short_pieces(search_key)) WITH (fastupdate = off)
+  WHERE closed_at IS NOT NULL;
+-- A finer sample lets the planner tell a rare name from a common one.
+ALTER TABLE containers ALTER search_key SET STATISTICS 1000;
 CREATE INDEX containers_to_bill ON containers (gate_in_at, id)
   WHERE gate_in_at IS NOT NULL
     AND (gate_out_at IS NULL OR invoice_gate = 'NO_INVOICE' OR gate_out_at - gate_in_at >= settled_span);

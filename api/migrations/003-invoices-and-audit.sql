@@ -69,6 +69,7 @@ CREATE INDEX ON audit_events (container_id);
 CREATE INDEX ON audit_events (at, seq);
 CREATE INDEX ON audit_events (user_id, at, seq);
 CREATE INDEX ON audit_events (entity, at, seq);
+CREATE INDEX ON audit_events (user_id, entity, at, seq);
 
 CREATE FUNCTION refuse_audit_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -89,6 +89,8 @@ export function buildServer(parts, { browserBuild, otherApps = [], log = { level
   }
   app.register(compress, {
     threshold: 4096,
+    // Up to a page of a list, setting up a stream costs more than the compressing does.
+    syncThreshold: 96 * 1024,
     globalDecompression: false,
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
     zlibOptions: { level: 3 },

@@ -46,7 +46,8 @@ export function auditRoutes(api) {
       reply: replies.listOf(replies.auditEvent),
     },
     async (call) => {
-      const { events } = await eventsMatching(call, await readStationTime(call.db));
+      const { from, to } = call.query;
+      const { events } = await eventsMatching(call, (from || to) && (await readStationTime(call.db)));
       return newestFirst.pageOf(events, call.query);
     },
   );

@@ -1,12 +1,16 @@
 import { sql } from 'kysely';
+import { compiledOnce } from '../db/compiledOnce.js';
 import { accessNotGranted, Refusal } from '../http/errors.js';
 import { daysBefore, hashOf, minutesFrom, newSecret } from './secrets.js';
 
 const DAYS_UNUSED = 7;
 const DAYS_IN_ALL = 30;
 
-export const isExpired = (now) =>
-  sql`(last_used_at <= ${daysBefore(now, DAYS_UNUSED)} or sessions.created_at <= ${daysBefore(now, DAYS_IN_ALL)})`;
+const cutoffsAt = (now) => [daysBefore(now, DAYS_UNUSED), daysBefore(now, DAYS_IN_ALL)];
+
+const isPast = ([used, opened]) => sql`(last_used_at <= ${used} or sessions.created_at <= ${opened})`;
+
+export const isExpired = (now) => isPast(cutoffsAt(now));
 
 /** Accounts, where `active` also requires the firm to be active. */
 export const accounts = (db) =>
@@ -27,18 +31,19 @@ export async function openSession(call, userId) {
   return token;
 }
 
+const readSession = compiledOnce((db, tokenHash, ...cutoffs) =>
+  accounts(db)
+    .innerJoin('sessions', 'sessions.userId', 'users.id')
+    .select('lastUsedAt')
+    .where('tokenHash', '=', tokenHash)
+    .where(sql`not ${isPast(cutoffs)}`),
+);
+
 /** Role, firm and access are read afresh, so an admin's change bites on the next request. */
 export async function userOfSession(call, token = '') {
   const { db, now } = call;
   const tokenHash = hashOf(call, token);
-  const session =
-    token &&
-    (await accounts(db)
-      .innerJoin('sessions', 'sessions.userId', 'users.id')
-      .select('lastUsedAt')
-      .where('tokenHash', '=', tokenHash)
-      .where(sql`not ${isExpired(now)}`)
-      .executeTakeFirst());
+  const [session] = token ? await readSession(db, tokenHash, ...cutoffsAt(now)) : [];
   if (!session) throw new Refusal(401, 'NO_SESSION', 'Your session has ended. Sign in again.');
 
   const { lastUsedAt, ...user } = session;

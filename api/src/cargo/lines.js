@@ -1,25 +1,22 @@
+import { compiledOnce } from '../db/compiledOnce.js';
 import { groupedBy, isAnyOf } from '../db/rows.js';
 
-async function linesOf(visits, query) {
-  const ids = visits.map(({ id }) => id);
-  return groupedBy(
-    'containerId',
-    ids.length ? await query.selectAll().where(isAnyOf('containerId', ids)).orderBy('lineNo').execute() : [],
-  );
-}
+const readLines = compiledOnce((db, ids, isTallied) =>
+  (isTallied ? db.selectFrom('cargoLines').where('voidedAt', 'is', null) : db.selectFrom('manifestLines'))
+    .selectAll()
+    .where(isAnyOf('containerId', ids))
+    .orderBy('lineNo'),
+);
 
-const standingCargo = (db) => db.selectFrom('cargoLines').where('cargoLines.voidedAt', 'is', null);
+async function linesOf(db, visits, isTallied) {
+  const ids = visits.filter((visit) => Boolean(visit.destuffedAt) === isTallied).map(({ id }) => id);
+  return groupedBy('containerId', ids.length ? await readLines(db, ids, isTallied) : []);
+}
 
 /** Visits with their lines: the manifest until de-stuffing, and the tallied cargo after it. */
 export async function withLines(db, visits) {
-  const cargoOf = await linesOf(
-    visits.filter((visit) => visit.destuffedAt),
-    standingCargo(db),
-  );
-  const manifestOf = await linesOf(
-    visits.filter((visit) => !visit.destuffedAt),
-    db.selectFrom('manifestLines'),
-  );
+  const cargoOf = await linesOf(db, visits, true);
+  const manifestOf = await linesOf(db, visits, false);
   return visits.map((visit) => ({
     ...visit,
     cargoLines: cargoOf(visit.id),

@@ -9,7 +9,7 @@ import { saveDelivered, withLines } from '../cargo/lines.js';
 import { allowed, Refusal } from '../http/errors.js';
 import * as replies from '../http/replies.js';
 import { readStation } from '../station/profile.js';
-import { historyOf } from './detail.js';
+import { detailOf } from './detail.js';
 import { commitChange, containersSeenBy, lockRecord, lockVisit } from './visits.js';
 
 /** For each kind of record: its name in the audit log, and what is undone along with it. */
@@ -53,7 +53,7 @@ const voiding =
     const { db, body, now } = call;
     const { visit: locked, record } = await lockRecord(call, table);
     const [before] = await withLines(db, [locked]);
-    const change = allowed(judgeVoid(before, await historyOf(call, before), record.id, call));
+    const change = allowed(judgeVoid(before, await detailOf(call, before.id), record.id, call));
 
     const voided = { voidedAt: now, voidReason: body.reason };
     await db.updateTable(table).set(voided).where('id', '=', record.id).execute();

@@ -1,33 +1,14 @@
 import { deliveryGateOf } from '@tallyshed/domain/deliveryGate';
 import { dwellDays } from '@tallyshed/domain/elapsed';
-import { can } from '@tallyshed/domain/permissions';
+import { can, firmScopeOf } from '@tallyshed/domain/permissions';
 import { withLines } from '../cargo/lines.js';
-import { pick, withAuthor } from '../db/rows.js';
-import { containersSeenBy, readVisit } from './visits.js';
-
-const recordsOf = (db, table, visit, order = 'seq') =>
-  withAuthor(db, table).where('containerId', '=', visit.id).orderBy(order).execute();
-
-/** What the void rules need. For a CHA, the other visits are only their firm's. */
-export async function historyOf(call, visit) {
-  const [otherVisits, movements, destuffs, deliveries] = await Promise.all([
-    containersSeenBy(call)
-      .select(['id', 'arrivalDate', 'status', 'vesselVoyage'])
-      .where('number', '=', visit.number)
-      .where('withdrawnAt', 'is', null)
-      .where('id', '<>', visit.id)
-      .orderBy('arrivalDate', 'desc')
-      .execute(),
-    ...['movements', 'destuffs', 'deliveries'].map((table) => recordsOf(call.db, table, visit)),
-  ]);
-  const hasLaterVisit =
-    Boolean(visit.gateOutAt) &&
-    otherVisits.some(({ id, arrivalDate }) => id > visit.id || arrivalDate > visit.arrivalDate);
-  return { otherVisits, hasLaterVisit, movements, destuffs, deliveries };
-}
+import { compiledOnce } from '../db/compiledOnce.js';
+import { asText, packLists, unpackLists } from '../db/lists.js';
+import { firstOf, withAuthor } from '../db/rows.js';
+import { containersWithin, VISIT_COLUMNS } from './visits.js';
 
 const VERDICT = ['id', 'number', 'status', 'creditAllowed', 'issuedAt', 'paidAt'];
-const AMOUNTS = ['billTo', 'subtotal', 'tax', 'total', 'taxRatePct', 'version'];
+const AMOUNTS = ['billTo', ...['subtotal', 'tax', 'total', 'taxRatePct'].map(asText), 'version'];
 const EVENT = [
   'id',
   'entity',
@@ -38,36 +19,52 @@ const EVENT = [
   'toStatus',
   'reason',
   'userId',
-  'userName',
   'at',
 ];
 
-export async function detailOf(call, id) {
-  const { db, user, now } = call;
-  const visit = await readVisit(call, id);
-  const bills = can(user, 'bill');
-  const [[loaded], history, customsEntries, events, invoices] = await Promise.all([
-    withLines(db, [visit]),
-    historyOf(call, visit),
-    recordsOf(db, 'customsEntries', visit, 'id'),
-    recordsOf(db, 'auditEvents', visit),
-    db
+const readWithRecords = compiledOnce((db, firm, id, bills) => {
+  const recordsOf = (table, order, columns) =>
+    withAuthor(db, table, columns).where('containerId', '=', id).orderBy(order);
+  const records = packLists({
+    otherVisits: containersWithin(db, firm)
+      .select(['id', 'arrivalDate', 'status', 'vesselVoyage'])
+      .whereRef('number', '=', 'visit.number')
+      .where('withdrawnAt', 'is', null)
+      .where('id', '<>', id)
+      .orderBy('arrivalDate', 'desc'),
+    movements: recordsOf('movements', 'seq'),
+    destuffs: recordsOf('destuffs', 'seq'),
+    deliveries: recordsOf('deliveries', 'seq'),
+    customsEntries: recordsOf('customsEntries', 'id').select(asText('dutyAmount')),
+    timeline: recordsOf('auditEvents', 'seq', EVENT),
+    invoices: db
       .selectFrom('invoices')
       .select(bills ? [...VERDICT, ...AMOUNTS] : VERDICT)
       .where('containerId', '=', id)
-      .orderBy('id')
-      .execute(),
-  ]);
+      .orderBy('id'),
+  });
+  return db
+    .selectFrom(containersWithin(db, firm).select(VISIT_COLUMNS).where('id', '=', id).as('visit'))
+    .selectAll()
+    .select(records.as('records'));
+});
+
+/** A visit with all its records. For a CHA, the other visits of its number are only their firm's. */
+export async function detailOf({ db, user, now }, id) {
+  const bills = can(user, 'bill');
+  const row = firstOf(await readWithRecords(db, firmScopeOf(user), id, bills));
+  const [{ records, ...visit }] = await withLines(db, [row]);
+  const lists = unpackLists(records);
+  const isLater = (other) => other.id > visit.id || other.arrivalDate > visit.arrivalDate;
   return {
-    ...loaded,
-    ...history,
-    customsEntries,
-    invoices: bills ? invoices : invoices.filter((invoice) => invoice.number),
+    ...visit,
+    ...lists,
+    hasLaterVisit: Boolean(visit.gateOutAt) && lists.otherVisits.some(isLater),
+    invoices: lists.invoices.filter((invoice) => bills || invoice.number),
     // A clerk's reason for cancelling or waiving may well name an amount.
-    timeline: events.map((event) => ({
-      ...pick(event, EVENT),
-      ...(event.entity === 'invoice' && !bills && { reason: null }),
-    })),
+    timeline: lists.timeline.map((event) =>
+      event.entity === 'invoice' && !bills ? { ...event, reason: null } : event,
+    ),
     deliveryGate: deliveryGateOf(visit),
     dwellDays: dwellDays(visit, now),
   };

@@ -13,7 +13,8 @@ import { withinDays } from '../station/days.js';
 import { readStationTime } from '../station/profile.js';
 import { checkFirm, firmNames } from '../users/firms.js';
 import { detailOf } from './detail.js';
-import { commitChange, lockVisit, matchesSearch, VISIT_COLUMNS, visitsSeenBy } from './visits.js';
+import { searchFor } from './search.js';
+import { commitChange, lockVisit, VISIT_COLUMNS, visitsSeenBy } from './visits.js';
 
 const FIELDS = {
   number: 'Number',
@@ -39,8 +40,7 @@ async function listContainers(call) {
   if (to) visits = visits.where('arrivalDate', '<=', to);
   if (deliveredFrom)
     visits = visits.$call(withinDays('deliveredAt', { from: deliveredFrom }, await readStationTime(call.db)));
-  if (q) visits = visits.where(matchesSearch(q));
-  return latestArrivalFirst.pageOf(visits, call.query);
+  return latestArrivalFirst.pageOf(visits.$call(await searchFor(call.db, q)), call.query);
 }
 
 async function addContainer(call) {

@@ -3,7 +3,8 @@ import { containerFields } from '@tallyshed/domain/schemas/containers';
 import { FRESH_VISIT } from '@tallyshed/domain/visit';
 import { sql } from 'kysely';
 import { auditRowOf } from '../audit/record.js';
-import { found } from '../db/rows.js';
+import { compiledOnce } from '../db/compiledOnce.js';
+import { firstOf, found } from '../db/rows.js';
 
 const CHANGEABLE = [...Object.keys(containerFields.shape), ...Object.keys(FRESH_VISIT), 'version'];
 const JSON_COLUMNS = new Set(['flags', 'acknowledged', 'settledDays', 'deliveryRequest', 'opening']);
@@ -13,29 +14,28 @@ const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowe
 // Spelled out once: nearly every request reads these forty columns.
 export const VISIT_COLUMNS = sql.raw(
   ['id', ...CHANGEABLE, 'revision', 'createdAt', 'updatedAt']
-    .map((name) => `containers.${snakeCase(name)}`)
+    .map((name) => `containers.${snakeCase(name)} as "${name}"`)
     .join(', '),
 );
 
 /** The one place where a CHA is held to their firm. Every way to a container starts here. */
-export function containersSeenBy({ db, user }) {
-  const firm = firmScopeOf(user);
+export function containersWithin(db, firm) {
   const containers = db.selectFrom('containers');
   return firm === undefined ? containers : containers.where('containers.chaFirmId', '=', firm);
 }
 
-export const visitsSeenBy = (call) => containersSeenBy(call).select(VISIT_COLUMNS);
+export const containersSeenBy = ({ db, user }) => containersWithin(db, firmScopeOf(user));
 
-/** PostgreSQL keys the typed text as it keys the rows: JavaScript has other capitals for some letters, such as ß. */
-export function matchesSearch(typed) {
-  const pattern = `%${typed.replace(/[\\%_]/g, '\\$&')}%`;
-  return sql`containers.search_key like upper(regexp_replace(${pattern}, '[\\s-]', '', 'g'))`;
-}
+export const visitsSeenBy = (call) => containersSeenBy(call).select(VISIT_COLUMNS);
 
 export const readVisit = (call, id) => found(visitsSeenBy(call).where('id', '=', id));
 
+const locking = (db, firm, id) =>
+  containersWithin(db, firm).select(VISIT_COLUMNS).where('id', '=', id).forNoKeyUpdate();
+const lockById = compiledOnce(locking);
+
 /** Whatever changes a visit or its records takes this lock first, so the rules always judge the true state. */
-export const lockVisit = (call, id) => found(visitsSeenBy(call).where('id', '=', id).forNoKeyUpdate());
+export const lockVisit = async ({ db, user }, id) => firstOf(await lockById(db, firmScopeOf(user), id));
 
 /** The one of `records` that the address names, with its visit. */
 export async function readRecord(call, records) {
@@ -46,7 +46,7 @@ export async function readRecord(call, records) {
 /** The same for a change: the record is read once its visit is locked. */
 export async function lockRecord(call, table) {
   const named = call.db.selectFrom(table).where(`${table}.id`, '=', call.params.id);
-  const visit = await lockVisit(call, named.select('containerId'));
+  const visit = await found(locking(call.db, firmScopeOf(call.user), named.select('containerId')));
   return { visit, record: await found(named.selectAll()) };
 }
 

@@ -1,29 +1,18 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { clientWith, isOutdatedPlan } from './client.js';
+import { camelCaseColumns, types } from './values.js';
 
-const { builtins } = pg.types;
-
-/** Rows carry what the API sends: dates as written, instants in ISO 8601, decimals as strings. */
-const types = new pg.TypeOverrides();
-types.setTypeParser(builtins.DATE, (date) => date);
-types.setTypeParser(builtins.TIMESTAMPTZ, (instant) => new Date(instant).toISOString());
-types.setTypeParser(builtins.INT8, Number);
-
-// pg's own query_timeout would hand the connection back to the pool still busy, its transaction open.
-const hangingUpAfter = (patienceMs) =>
-  class extends pg.Client {
-    query(...statement) {
-      const timer = setTimeout(() => this.end(), patienceMs);
-      return super.query(...statement).finally(() => clearTimeout(timer));
-    }
-  };
+// Every query here is short, so starting workers or a compiler for one only slows it.
+const SESSION = `set time zone 'UTC'; set max_parallel_workers_per_gather = 0; set jit = off`;
 
 /** With `patienceMs`, a database that falls silent fails a statement after that long. */
 export function connect(databaseUrl, { patienceMs } = {}) {
   const pool = new pg.Pool({
-    Client: patienceMs && hangingUpAfter(patienceMs),
+    Client: clientWith({ patienceMs }),
     connectionString: databaseUrl,
     application_name: 'tallyshed',
+    onConnect: (client) => client.query(SESSION),
     types,
     max: 16,
     keepAlive: true,
@@ -38,7 +27,7 @@ export function connect(databaseUrl, { patienceMs } = {}) {
 
   return new Kysely({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [camelCaseColumns],
   });
 }
 
@@ -47,4 +36,7 @@ const PASSING_CODE =
 const LOST_CONNECTION = /^(Connection terminated|timeout exceeded when trying|Client .* is not queryable)/;
 
 export const isDatabaseAway = (error) =>
-  error.syscall === 'connect' || PASSING_CODE.test(error.code) || LOST_CONNECTION.test(error.message);
+  error.syscall === 'connect' ||
+  PASSING_CODE.test(error.code) ||
+  LOST_CONNECTION.test(error.message) ||
+  isOutdatedPlan(error);

@@ -7,6 +7,12 @@ export { v7 as newId } from 'uuid';
 /** The one row of a query, or "Not found." */
 export const found = (query) => query.executeTakeFirstOrThrow(notFound);
 
+/** The same for rows that are already read. */
+export function firstOf([row]) {
+  if (!row) throw notFound();
+  return row;
+}
+
 export const isAnyOf = (column, ids) => sql`${sql.ref(column)} = any(${ids}::uuid[])`;
 
 export const pick = (record, fields) => Object.fromEntries(fields.map((field) => [field, record[field]]));
@@ -44,9 +50,9 @@ export function groupedBy(field, rows) {
   return (value) => groups.get(value) ?? [];
 }
 
-/** A table's rows, each with the name of the user who made it. */
-export const withAuthor = (db, table) =>
+/** A table's rows, whole or just `columns`, each with the name of the user who made it. */
+export const withAuthor = (db, table, columns) =>
   db
     .selectFrom(table)
-    .selectAll(table)
+    .$call((rows) => (columns ? rows.select(columns) : rows.selectAll(table)))
     .select(sql`(select name from users where users.id = ${sql.ref(`${table}.userId`)})`.as('userName'));

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { compiledOnce } from '../db/compiledOnce.js';
 import { badInput, Refusal } from './errors.js';
 
 const fingerprintOf = ({ method, url, body }, file) =>
@@ -6,6 +7,20 @@ const fingerprintOf = ({ method, url, body }, file) =>
     .update(JSON.stringify([method, url, body]))
     .update(file ?? '')
     .digest('base64url');
+
+const thisKey = (userId, key) => (query) => query.where('userId', '=', userId).where('key', '=', key);
+
+const claim = compiledOnce((db, userId, key, requestHash, createdAt) =>
+  db
+    .insertInto('idempotencyKeys')
+    .values({ userId, key, requestHash, createdAt })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('key'),
+);
+
+const keepReply = compiledOnce((db, userId, key, reply) =>
+  db.updateTable('idempotencyKeys').set({ reply }).$call(thisKey(userId, key)),
+);
 
 /**
  * Runs `act` once for each user and Idempotency-Key. The claim shares the action's transaction: a refusal frees the
@@ -17,19 +32,17 @@ export async function once({ db, user, now, file }, request, act) {
   if (key.length > 200) throw badInput({ 'Idempotency-Key': 'Use at most 200 characters.' });
 
   const requestHash = fingerprintOf(request, file);
-  const thisKey = (query) => query.where('userId', '=', user.id).where('key', '=', key);
-  const claimed = await db
-    .insertInto('idempotencyKeys')
-    .values({ userId: user.id, key, requestHash, createdAt: now })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-
-  if (!claimed.numInsertedOrUpdatedRows) {
-    const first = await thisKey(db.selectFrom('idempotencyKeys').selectAll()).executeTakeFirstOrThrow();
+  const [claimed] = await claim(db, user.id, key, requestHash, now);
+  if (!claimed) {
+    const first = await db
+      .selectFrom('idempotencyKeys')
+      .selectAll()
+      .$call(thisKey(user.id, key))
+      .executeTakeFirstOrThrow();
     if (first.requestHash === requestHash) return first.reply;
     throw new Refusal(409, 'KEY_REUSED', 'This entry was already recorded with other details.');
   }
   const reply = await act();
-  await thisKey(db.updateTable('idempotencyKeys').set({ reply: JSON.stringify(reply) })).execute();
+  await keepReply(db, user.id, key, JSON.stringify(reply));
   return reply;
 }

@@ -1,7 +1,8 @@
 import { id } from '@tallyshed/domain/schemas/fields';
 import { invoiceEdit, invoiceFilter, newInvoice } from '@tallyshed/domain/schemas/invoices';
 import { numberInSeries } from '@tallyshed/domain/invoices';
-import { containersSeenBy, matchesSearch, readRecord } from '../containers/visits.js';
+import { searchFor } from '../containers/search.js';
+import { containersSeenBy, readRecord } from '../containers/visits.js';
 import { keyset } from '../db/paging.js';
 import * as replies from '../http/replies.js';
 import { readStation } from '../station/profile.js';
@@ -29,7 +30,7 @@ async function listInvoices(call) {
   if (containerId) invoices = invoices.where('containerId', '=', containerId);
   const [, year, count] = /^(?:INV[\s-]*)?(20\d\d)[\s-]+(\d{1,7})$/i.exec(q) ?? [];
   if (year) invoices = invoices.where('invoices.number', '=', numberInSeries('INV', year, Number(count)));
-  else if (q) invoices = invoices.where(matchesSearch(q));
+  else invoices = invoices.$call(await searchFor(call.db, q));
 
   const page = await newestFirst.pageOf(invoices, call.query);
   const items = page.items.map(({ asIssued, codesBilledBefore, ...invoice }) => ({

@@ -4,7 +4,8 @@ import { id, instant, withReason } from '@tallyshed/domain/schemas/fields';
 import { toBillFilter } from '@tallyshed/domain/schemas/invoices';
 import { counted } from '@tallyshed/domain/words';
 import { sql } from 'kysely';
-import { commitChange, lockVisit, matchesSearch, visitsSeenBy } from '../containers/visits.js';
+import { searchFor } from '../containers/search.js';
+import { commitChange, lockVisit, visitsSeenBy } from '../containers/visits.js';
 import { keyset } from '../db/paging.js';
 import { insertAll, newId } from '../db/rows.js';
 import { Refusal } from '../http/errors.js';
@@ -15,22 +16,22 @@ const longestStayFirst = keyset('asc', { gateInAt: instant, id });
 
 async function listToBill(call) {
   const { db, query, now } = call;
-  let owing = visitsSeenBy(call)
+  const owing = visitsSeenBy(call)
     .select(
       sql`(select id from invoices where container_id = containers.id and status = 'DRAFT' limit 1)`.as(
         'draftId',
       ),
     )
     .where(MAY_OWE)
-    .where(sql`(invoice_gate = 'NO_INVOICE' or coalesce(gate_out_at, ${now}) - gate_in_at >= settled_span)`);
-  if (query.q) owing = owing.where(matchesSearch(query.q));
+    .where(sql`(invoice_gate = 'NO_INVOICE' or coalesce(gate_out_at, ${now}) - gate_in_at >= settled_span)`)
+    .$call(await searchFor(db, query.q));
 
   const [page, tariff] = await Promise.all([longestStayFirst.pageOf(owing, query), readTariff(db)]);
-  const items = page.items.map((visit) => {
+  for (const visit of page.items) {
     const settledDays = visit.settledDays ?? settledDaysOf({ visit, tariff, billed: [] });
-    return { ...visit, daysToBill: daysToBillOf({ ...visit, settledDays }, now) };
-  });
-  return { ...page, items };
+    visit.daysToBill = daysToBillOf({ ...visit, settledDays }, now);
+  }
+  return page;
 }
 
 async function waiveStorage(call) {
