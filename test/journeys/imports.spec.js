@@ -36,6 +36,9 @@ test('an operator imports a 200-box vessel list as the agent keeps it', async ({
   const operator = await arrive(station, station.operator, { path: '/containers' });
   async function confirmColumns() {
     await operator.choose('Choose a file', file);
+    await operator.tap('Sheet: Discharge', 'Cover');
+    await operator.sees('Choose the column for Container number.');
+    await operator.tap('Sheet: Cover', 'Discharge');
     await operator.sees('coral.xlsx · 202 rows');
     await operator.tap('Preview');
     await operator.sees('Choose one.', 'Set this, or choose its column.');
@@ -119,7 +122,7 @@ test('an admin loads 600 standing boxes, which bill the right days and can leave
   });
   await admin.sees('600 containers added', 'Every row came in.');
   await admin.tap('Back');
-  await expect(admin.control(/^Opening stock/)).toContainText('Done');
+  await expect(admin.control('Opening stock: done')).toBeVisible();
 
   for (const serial of serials(20).map((index) => index * 31)) {
     const { lines } = await station.invoice(await boxOf(station, serial), 'DRAFT');
