@@ -1,4 +1,4 @@
-import { endsSession, send } from '../services/http.js';
+import { endsSession, isPassing, send } from '../services/http.js';
 import { endSession } from './session.js';
 import { link } from './state.js';
 
@@ -16,13 +16,27 @@ export const ask = (request, asToken) => async (dispatch, getState, device) => {
   }
 };
 
+// After this long, the same request is a new act and no longer a retry.
+const RETRY_WITHIN_MS = 3_600_000;
+
+const partOf = ([field, value]) => [field, value.name ?? value, value.size];
+const fingerprintOf = ({ body }) => JSON.stringify(body instanceof FormData ? [...body].map(partOf) : body);
+
 /** An online write. Retrying one that got no answer reuses its key, so it cannot take effect twice. */
 export const write =
   (request) =>
   async (dispatch, _getState, { unanswered, newId }) => {
-    const fingerprint = JSON.stringify([request, request.body instanceof FormData && newId()]);
-    if (unanswered.fingerprint !== fingerprint) Object.assign(unanswered, { fingerprint, key: newId() });
-    const answer = await dispatch(ask({ key: unanswered.key, ...request }));
-    unanswered.fingerprint = null;
-    return answer;
+    const [target, fingerprint] = [request.method + request.path, fingerprintOf(request)];
+    const last = unanswered.get(target);
+    const isRetry = last && last.fingerprint === fingerprint && Date.now() - last.at < RETRY_WITHIN_MS;
+    const key = isRetry ? last.key : newId();
+    unanswered.set(target, { fingerprint, key, at: Date.now() });
+    try {
+      const answer = await dispatch(ask({ key, ...request }));
+      unanswered.delete(target);
+      return answer;
+    } catch (error) {
+      if (!isPassing(error)) unanswered.delete(target);
+      throw error;
+    }
   };

@@ -1,43 +1,55 @@
 import { drafts, link } from './state.js';
 
 export const tallyDraftOf = (containerId) => `tally-${containerId}`;
+export const movementDraftOf = (containerId) => `movement-${containerId}`;
+
+/** Saves the changes that the device does not have yet. It says that it is full for as long as any is left. */
+export const saveDrafts =
+  () =>
+  (dispatch, getState, { work, inTurn, unsavedParts }) =>
+    inTurn('drafts', async () => {
+      let deviceProblem = null;
+      for (const [key, change] of [...unsavedParts]) {
+        try {
+          await work.saveDraftPart(change);
+          if (unsavedParts.get(key) === change) unsavedParts.delete(key);
+        } catch (error) {
+          deviceProblem = error.message;
+        }
+      }
+      if (deviceProblem !== getState().link.deviceProblem) dispatch(link.actions.changed({ deviceProblem }));
+    });
 
 /** Shows a change at once and saves it behind. Without a `value`, the part is removed. */
 export const setDraftPart =
   (name, part, value, author) =>
-  (dispatch, getState, { work, inTurn }) => {
-    const user = author ?? getState().session.user;
-    if (user.id === getState().session.user?.id) dispatch(drafts.actions.partSet({ name, part, value }));
-    return inTurn('drafts', async () => {
-      const missedEarlier = getState().link.deviceProblem && { ...getState().drafts[name] };
-      try {
-        for (const [each, saved] of Object.entries({ ...missedEarlier, [part]: value })) {
-          await work.saveDraftPart(user.id, { name, part: each, value: saved });
-        }
-        if (missedEarlier) dispatch(link.actions.changed({ deviceProblem: null }));
-      } catch (error) {
-        dispatch(link.actions.changed({ deviceProblem: error.message }));
-      }
-    });
+  async (dispatch, getState, { unsavedParts }) => {
+    const userId = (author ?? getState().session.user)?.id;
+    if (!userId) return;
+    if (userId === getState().session.user?.id) dispatch(drafts.actions.partSet({ name, part, value }));
+    unsavedParts.set([userId, name, part].join(), { userId, name, part, value });
+    await dispatch(saveDrafts());
   };
 
 /** The author is named, since their session may have ended while their work was being sent. */
 export const dropDraft =
   (name, authorId) =>
-  (dispatch, getState, { work, inTurn }) => {
+  async (dispatch, getState, { work, inTurn, unsavedParts }) => {
     if (getState().session.user?.id === authorId) dispatch(drafts.actions.dropped(name));
-    if (!Object.keys(getState().drafts).length) dispatch(link.actions.changed({ deviceProblem: null }));
-    return inTurn('drafts', () => work.removeDraft(authorId, name));
+    for (const [key, change] of unsavedParts)
+      if (change.userId === authorId && change.name === name) unsavedParts.delete(key);
+    await inTurn('drafts', () => work.removeDraft(authorId, name));
+    await dispatch(saveDrafts());
   };
 
 /** Picks up what another browser tab has saved. */
 export const rereadDrafts =
   () =>
-  (dispatch, getState, { work, inTurn }) => {
+  (dispatch, getState, { work, inTurn, unsavedParts }) => {
     const before = getState();
     return inTurn('drafts', async () => {
       const saved = before.session.user && (await work.draftsOf(before.session.user.id));
-      if (saved && getState().drafts === before.drafts && !before.link.deviceProblem)
+      if (saved && getState().drafts === before.drafts && !unsavedParts.size)
         dispatch(drafts.actions.read(saved));
     });
   };

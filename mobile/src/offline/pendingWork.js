@@ -7,13 +7,24 @@ const JUDGES = { movement: judgeMovement, destuff: judgeDestuff, delivery: judge
 
 export const judgeEntry = (visit, { id, kind, body }, now) => JUDGES[kind](visit, { id, ...body }, now);
 
-/** The present instant by the server's clock, as last heard. */
-export const nowOf = (state) => new Date(Date.now() + state.link.skew).toISOString();
+/** The present instant by the server's clock, as last heard. A device whose clock was reset since cannot go back. */
+export const nowOf = ({ link: { skew, refreshedAt } }) =>
+  new Date(Math.max(Date.now() + skew, Date.parse(refreshedAt) || 0)).toISOString();
+
+export const deliveredOf = (visit, { cargoLineId }) =>
+  visit?.cargoLines.find(({ id }) => cargoLineId && id === cargoLineId)?.deliveredPackages;
+
+/** When its reply was lost, a refresh can show a delivery while it still waits. Its packages must not count twice. */
+const isShownIn = (visit, { body, deliveredBefore }) =>
+  deliveredOf(visit, body) >= deliveredBefore + body.packages;
 
 /** A visit as it will be once its entries are in, by the same rules that the server will use. */
 const withPending = weakMapMemoize((visit, ...pending) => {
   const applied = (current, entry) =>
-    (entry.state === 'waiting' && judgeEntry(current, entry, entry.body.at).visit) || current;
+    (entry.state === 'waiting' &&
+      !isShownIn(current, entry) &&
+      judgeEntry(current, entry, entry.body.at).visit) ||
+    current;
   return { ...pending.reduce(applied, visit), pending };
 });
 

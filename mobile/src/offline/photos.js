@@ -62,6 +62,11 @@ const attachPhotosOf =
         await note(photo, []);
         await photoFiles.remove(photo.name);
       } catch (error) {
+        if (error.code === 'NOT_FOUND') {
+          // The server was restored from a backup that lacks the record, so the entry goes again.
+          await work.saveEntry({ ...entry, state: 'waiting' });
+          return true;
+        }
         // The server clears an upload that stays unattached for days; the device still has the photo.
         await note(photo, error.code === 'UNKNOWN_UPLOAD' ? { ...photo, url: null } : photo, error.message);
         if (error.code === 'OFFLINE' || endsSession(error)) return false;

@@ -1,6 +1,7 @@
 import { allow, notAllowed } from '@tallyshed/domain/verdict';
 import { CallError } from '../services/http.js';
-import { judgeEntry, nowOf, selectVisit } from './pendingWork.js';
+import { movementDraftOf, setDraftPart } from './drafts.js';
+import { deliveredOf, judgeEntry, nowOf, selectVisit } from './pendingWork.js';
 import { enqueue, showQueue } from './queue.js';
 import { refresh } from './refresh.js';
 import { sendWaiting } from './sender.js';
@@ -19,10 +20,22 @@ function briefly(promise, { link }) {
 
 function verdictOn(state, fields, fixes) {
   const visit = selectVisit(state, fields.containerId, fixes);
-  // A failed entry's visit may have closed since, and then only the server can judge it.
-  if (!visit) return fixes ? allow() : notAllowed('This visit is closed.');
-  return judgeEntry(visit, fields, nowOf(state));
+  if (visit) return judgeEntry(visit, fields, nowOf(state));
+  // A failed entry's visit may have closed since, or the session just ended. Then only the server can judge.
+  return fixes || !state.session.user ? allow() : notAllowed('This visit is closed.');
 }
+
+/** Removes the draft that an entry was typed in, so that no restart offers it as unsaved. Gives the way to put it back. */
+const takeDraftOf =
+  ({ userId, containerId, body, photos }) =>
+  async (dispatch, getState) => {
+    const name = movementDraftOf(containerId);
+    const form = getState().drafts[name]?.form;
+    if (!form || form.type !== body.type || form.photos?.length !== photos.length) return null;
+    const set = (value) => dispatch(setDraftPart(name, 'form', value, { id: userId }));
+    await set(null);
+    return () => set(form);
+  };
 
 /**
  * The one path of the movement, de-stuff and delivery forms, online or not: judge, save on the device, send.
@@ -30,22 +43,27 @@ function verdictOn(state, fields, fixes) {
  */
 export const record =
   (given, fixes) =>
-  async (dispatch, getState, { listeners, work }) => {
-    const fields = {
-      ...given,
-      userId: getState().session.user.id,
-      body: { ...given.body, at: given.body.at ?? nowOf(getState()) },
-    };
-    let verdict = verdictOn(getState(), fields, fixes);
+  async (dispatch, getState, { listeners, work, lastAuthor }) => {
+    // One tap can save several entries, and the first may find that the session is over. The rest still queue.
+    function judged() {
+      const { session, link } = getState();
+      if (session.user) Object.assign(lastAuthor, { id: session.user.id, link });
+      const body = { ...given.body, at: given.body.at ?? nowOf(lastAuthor) };
+      const fields = { ...given, userId: lastAuthor.id, body };
+      return [fields, verdictOn(getState(), fields, fixes)];
+    }
+    let [fields, verdict] = judged();
     if (!verdict.ok) {
       // The device may simply not have heard of a colleague's last step yet.
       await briefly(dispatch(behindTheScenes(refresh())), getState());
-      verdict = verdictOn(getState(), fields, fixes);
+      if (getState().session.user?.id === fields.userId) [fields, verdict] = judged();
     }
     if (!verdict.ok) throw new CallError(422, verdict);
 
-    const entry = await dispatch(enqueue(fields, fixes));
+    const deliveredBefore = deliveredOf(selectVisit(getState(), fields.containerId, fixes), fields.body);
+    const entry = await dispatch(enqueue({ ...fields, deliveredBefore }, fixes));
     const answered = new Promise((resolve) => listeners.set(entry.id, resolve));
+    const putDraftBack = fixes ? null : await dispatch(takeDraftOf(entry));
     const round = dispatch(behindTheScenes(sendWaiting()));
     const { reply = null, refusal } = (await briefly(Promise.race([answered, round]), getState())) ?? {};
     listeners.delete(entry.id);
@@ -54,6 +72,7 @@ export const record =
     if (!refusal) return reply;
 
     // The form still holds what was typed, so a new entry need not stay behind as failed.
+    await putDraftBack?.();
     if (!fixes) await work.removeEntry(entry).then(() => dispatch(showQueue()));
     await briefly(refreshed, getState());
     throw refusal;

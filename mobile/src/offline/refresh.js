@@ -4,22 +4,9 @@ import { strangeReply } from '../services/http.js';
 import { EVERYTHING, FOLLOWS, reads } from '../services/reads.js';
 import { changesSince } from '../services/session.js';
 import { ask } from './calls.js';
-import { cacheOwnerOf, USER_KEY } from './session.js';
-import { link, session, workingSet } from './state.js';
-
-/** A new role or firm takes effect before its data has arrived: what the old one could see goes at once. */
-const takeInUser =
-  (user) =>
-  async (dispatch, getState, { storage, cache }) => {
-    const before = getState().session.user;
-    if (JSON.stringify(before) === JSON.stringify(user)) return;
-    dispatch(session.actions.userChanged(user));
-    await storage.setItem(USER_KEY, JSON.stringify(user));
-    if (cacheOwnerOf(before) === cacheOwnerOf(user)) return;
-    dispatch(workingSet.actions.loaded(workingSet.getInitialState()));
-    dispatch(reads.util.resetApiState());
-    await cache.clear();
-  };
+import { cacheOwnerOf } from './savedCache.js';
+import { takeInUser } from './session.js';
+import { link, workingSet } from './state.js';
 
 function followersOf({ whole, visits, goneIds, setup }) {
   if (whole) return EVERYTHING;
@@ -37,6 +24,19 @@ function closedBeforeToday({ visits, setup }, now) {
     .map(({ id }) => id);
 }
 
+/** The server can start afresh in the middle of a run of pages: for a new role or firm, or from the lowest id again. */
+const startsAfresh = (page, news) =>
+  page.whole &&
+  (!news.whole ||
+    cacheOwnerOf(page.user) !== cacheOwnerOf(news.user) ||
+    page.visits[0]?.id <= news.visits.at(-1)?.id);
+
+/** The server read its clock somewhere within the call. A skew that fits stays, or a slow reply would turn time back. */
+function skewAfter({ now }, askedAt, skew) {
+  const [least, most] = [Date.now(), askedAt].map((deviceTime) => Date.parse(now) - deviceTime);
+  return skew >= least && skew <= most ? skew : least;
+}
+
 /** Fetches what changed since the last refresh. Pages are applied together, so a lost signal leaves the old set whole. */
 export const refresh =
   () =>
@@ -44,23 +44,18 @@ export const refresh =
     inTurn('refresh', async () => {
       const { token } = getState().session;
       const stillSignedIn = () => token && getState().session.token === token;
-      const news = { cursor: getState().workingSet.cursor, visits: [], goneIds: [], more: true };
+      const before = getState().workingSet;
+      const news = { cursor: before.cursor, visits: [], goneIds: [], more: true };
 
       while (news.more && stillSignedIn()) {
-        const {
-          visits,
-          goneIds,
-          setup = news.setup,
-          ...page
-        } = await dispatch(ask(changesSince(news.cursor), token));
-        if (!page.cursor) throw strangeReply();
-        // The server can start afresh in the middle of a run of pages, which then begin again from the lowest id.
-        if (page.whole && (!news.whole || visits[0]?.id <= news.visits.at(-1)?.id))
-          Object.assign(news, { visits: [], goneIds: [] });
+        const askedAt = Date.now();
+        const page = await dispatch(ask(changesSince(news.cursor), token));
+        if (!page?.cursor) throw strangeReply();
+        if (startsAfresh(page, news)) Object.assign(news, { visits: [], goneIds: [] });
         Object.assign(news, page, {
-          setup,
-          visits: [...news.visits, ...visits],
-          goneIds: [...news.goneIds, ...goneIds],
+          skew: skewAfter(page, askedAt, getState().link.skew),
+          visits: [...news.visits, ...page.visits],
+          goneIds: [...news.goneIds, ...page.goneIds],
         });
         if (stillSignedIn()) await dispatch(takeInUser(page.user));
       }
@@ -68,14 +63,13 @@ export const refresh =
 
       const wasDown = getState().link.problem;
       news.goneIds.push(...closedBeforeToday(getState().workingSet, news.now));
+      if (news.whole) {
+        // Entries that were answered while the pages came in are newer than they are.
+        const unchanged = new Set(before.visits);
+        news.visits.push(...getState().workingSet.visits.filter((visit) => !unchanged.has(visit)));
+      }
       dispatch(workingSet.actions.refreshed(news));
-      dispatch(
-        link.actions.changed({
-          problem: null,
-          refreshedAt: news.now,
-          skew: Date.parse(news.now) - Date.now(),
-        }),
-      );
+      dispatch(link.actions.changed({ problem: null, refreshedAt: news.now, skew: news.skew }));
       dispatch(reads.util.invalidateTags(wasDown ? EVERYTHING : followersOf(news)));
-      await cache.write(cacheOwnerOf(news.user), getState());
+      await cache.write(getState());
     });

@@ -3,6 +3,9 @@ import { bytesOf, ROW_BYTES } from './savedCache.js';
 const QUEUE = 'tallyshed:queue:1:';
 const DRAFTS = 'tallyshed:draft:1:';
 
+// A new entry takes room for what sending will note on it, so that a full device can still empty itself.
+const ROOM_TO_GROW = ' '.repeat(300);
+
 export const DEVICE_FULL = 'This device is full, so this is not saved yet. Free some space, then try again.';
 const TOO_LARGE = 'This is too large to keep on this device. Shorten the longest remarks, then try again.';
 
@@ -17,11 +20,12 @@ export function createSavedWork({ storage }, cache) {
   }
 
   /** When room runs out, the cache gives way. Work never does. */
-  async function put(key, value) {
-    const text = JSON.stringify(value);
+  async function put(key, value, padding = '') {
+    const text = JSON.stringify(value) + padding;
     if (bytesOf(text) > ROW_BYTES) throw new Error(TOO_LARGE);
     const write = () => storage.setItem(key, text);
     await write()
+      .catch(() => cache.dropLines().then(write))
       .catch(() => cache.clear().then(write))
       .catch((cause) => Promise.reject(new Error(DEVICE_FULL, { cause })));
   }
@@ -41,6 +45,8 @@ export function createSavedWork({ storage }, cache) {
       const last = (await keysUnder(`${QUEUE}${userId}:`)).at(-1);
       return last ? Number(last.split(':').at(-2)) + 1 : 1;
     },
+    reread: async (entry) => JSON.parse(await storage.getItem(keyOf(entry))),
+    addEntry: (entry) => put(keyOf(entry), entry, ROOM_TO_GROW),
     saveEntry: (entry) => put(keyOf(entry), entry),
     removeEntry: (entry) => storage.removeItem(keyOf(entry)),
     countEveryonesEntries: async () => (await keysUnder(QUEUE)).length,
@@ -53,7 +59,7 @@ export function createSavedWork({ storage }, cache) {
       }
       return drafts;
     },
-    saveDraftPart(userId, { name, part, value }) {
+    saveDraftPart({ userId, name, part, value }) {
       const key = `${DRAFTS}${userId}:${name}:${part}`;
       return value ? put(key, value) : storage.removeItem(key);
     },
@@ -62,6 +68,8 @@ export function createSavedWork({ storage }, cache) {
       if (keys.length) await storage.multiRemove(keys);
     },
 
-    everyonesWorkAsText: async () => [...(await rowsUnder(QUEUE)), ...(await rowsUnder(DRAFTS))].join(),
+    // Work passes between drafts and the queue while this reads, so the drafts are read on both sides.
+    everyonesWorkAsText: async () =>
+      [await rowsUnder(DRAFTS), await rowsUnder(QUEUE), await rowsUnder(DRAFTS)].join(),
   };
 }

@@ -1,8 +1,7 @@
 import { recordEntry } from '../services/fieldWork.js';
 import { CallError, isPassing, strangeReply } from '../services/http.js';
 import { ask } from './calls.js';
-import { dropDraft, tallyDraftOf } from './drafts.js';
-import { showQueue } from './queue.js';
+import { settle, showQueue } from './queue.js';
 
 const FAULTS_BEFORE_PASSING_OVER = 3;
 const SHOW_EVERY_MS = 500;
@@ -10,22 +9,19 @@ const SHOW_EVERY_MS = 500;
 /** A failure that may lie with this one entry, and not with the link: a server fault, or a proxy's size limit. */
 const mayBeItsOwn = ({ status, strangeStatus }) => status === 500 || [413, 500].includes(strangeStatus);
 
-/** Sends one entry, and stores what came of it. Gives `{ reply }`, `{ refusal }` or `{ faults }`. */
+/** Sends one entry, and stores a failure. Gives `{ reply }`, `{ refusal }` or `{ faults }`. */
 const sendEntry =
   (entry, token) =>
   async (dispatch, _getState, { work }) => {
     try {
       const reply = await dispatch(ask(recordEntry(entry), token));
       if ((reply?.containerId ?? reply?.id) !== entry.containerId) throw strangeReply();
-      if (entry.kind === 'destuff') await dispatch(dropDraft(tallyDraftOf(entry.containerId), entry.userId));
-      await (entry.photos.length
-        ? work.saveEntry({ ...entry, state: 'recorded', recordId: reply.id, problem: null })
-        : work.removeEntry(entry));
       return { reply };
     } catch (error) {
       if (!(error instanceof CallError)) throw error;
       if (!isPassing(error)) {
-        await work.saveEntry({ ...entry, state: 'failed', refusal: error.toJSON() });
+        // With no room for the reason it stays waiting, and is refused again once the others have made some.
+        await work.saveEntry({ ...entry, state: 'failed', refusal: error.toJSON() }).catch(() => {});
         return { refusal: error };
       }
       if (!mayBeItsOwn(error)) return { faults: 0 };
@@ -45,11 +41,12 @@ export const sendWaiting =
     exclusively('sending', async () => {
       // The token is taken once, with its user, so that no entry can go out under anyone else's.
       const { token } = getState().session;
-      const heldBack = new Set();
-      let [answers, shownAt] = [[], Date.now()];
+      const [heldBack, answers] = [new Set(), []];
+      let shownAt = Date.now();
       async function show() {
-        await dispatch(showQueue(answers));
-        [answers, shownAt] = [[], Date.now()];
+        await dispatch(settle(answers.splice(0)));
+        await dispatch(showQueue());
+        shownAt = Date.now();
       }
 
       const entries = await dispatch(showQueue());

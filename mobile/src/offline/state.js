@@ -45,16 +45,17 @@ export const workingSet = createSlice({
       state.visits = inOrder(next.values());
     },
 
-    /** Takes in the server's answers to queued entries, ahead of the next refresh. */
-    answered(state, { payload: answers }) {
+    /** Takes in the server's replies to queued entries, ahead of the next refresh. */
+    answered(state, { payload: replies }) {
       const visits = [...original(state).visits];
-      for (const { entry, reply } of answers) {
-        const index = visits.findIndex(({ id }) => id === entry.containerId);
-        const [known, told] = [visits[index], reply.container ?? reply];
+      for (const reply of replies) {
+        const { container: told = reply, cargoLine } = reply;
+        const index = visits.findIndex(({ id }) => id === told.id);
+        const known = visits[index];
         if (!known || told.revision <= known.revision) continue;
-        const cargoLines = known.cargoLines.map((line) =>
-          line.id === reply.cargoLine?.id ? reply.cargoLine : line,
-        );
+        const cargoLines = cargoLine
+          ? known.cargoLines.map((line) => (line.id === cargoLine.id ? cargoLine : line))
+          : known.cargoLines;
         visits[index] = { ...known, cargoLines, ...told };
       }
       state.visits = Object.freeze(visits);

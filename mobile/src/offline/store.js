@@ -22,7 +22,9 @@ export function createStore(device) {
     inTurn: createTurns(),
     // Forms that are waiting for the answer to an entry, by its id.
     listeners: new Map(),
-    unanswered: {},
+    unanswered: new Map(),
+    unsavedParts: new Map(),
+    lastAuthor: {},
     underWay: {},
     ask: (request) => store.dispatch(ask(request)),
   };

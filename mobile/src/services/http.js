@@ -19,12 +19,15 @@ export const endsSession = ({ status, code }) => status === 401 || code === 'ACC
 export const isPassing = (error) =>
   !error.status || error.status >= 500 || [408, 429].includes(error.status) || endsSession(error);
 
+function strangeMessageOf(status) {
+  if (status === 413)
+    return 'This is too large for the proxy in front of the station’s server. Tell your admin.';
+  if ([502, 503, 504].includes(status)) return 'The station’s server is not answering. Try again shortly.';
+  return 'Something other than the station’s server answered. The Wi-Fi may need a sign-in.';
+}
+
 export const strangeReply = (strangeStatus) =>
-  new CallError(0, {
-    code: 'STRANGE_REPLY',
-    strangeStatus,
-    message: 'Something other than the station’s server answered. The Wi-Fi may need a sign-in.',
-  });
+  new CallError(0, { code: 'STRANGE_REPLY', strangeStatus, message: strangeMessageOf(strangeStatus) });
 
 const write = (method) => (path, body) => ({ method, path, body });
 export const [post, put, patch, remove] = ['POST', 'PUT', 'PATCH', 'DELETE'].map(write);
