@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
 import { loadSampleStation } from '../../dev/sample/station.js';
 import { openEmptyStation, openStation } from '../support/station.js';
-import { personAt } from './person.js';
+import { personAt, signedInAs } from './person.js';
 
 const browserBuild = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 
@@ -13,20 +13,6 @@ export const DESKTOP = { width: 1280, height: 800 };
 const isExpectedRefusal = (message) =>
   /^Failed to load resource: (net::ERR_|.* status of (4\d\d|503))/.test(message.text()) &&
   /\/api\/v1\/|favicon/.test(message.location().url);
-
-/** A browser's storage as it is after this caller has signed in. */
-export const signedInAs = (url, { token, user }) => ({
-  cookies: [],
-  origins: [
-    {
-      origin: url,
-      localStorage: [
-        { name: 'tallyshed.token', value: token },
-        { name: 'tallyshed:user', value: JSON.stringify(user) },
-      ],
-    },
-  ],
-});
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from its first parameter */
 export const test = base.extend({

@@ -4,6 +4,20 @@ import { codeIn } from '../../dev/mailbox.js';
 
 const CONTROLS = ['button', 'radio', 'checkbox', 'tab'];
 
+/** A browser's storage as it is after this caller has signed in. */
+export const signedInAs = (url, { token, user }) => ({
+  cookies: [],
+  origins: [
+    {
+      origin: url,
+      localStorage: [
+        { name: 'tallyshed.token', value: token },
+        { name: 'tallyshed:user', value: JSON.stringify(user) },
+      ],
+    },
+  ],
+});
+
 /** Someone at a page, who finds things by what they say. `taps` and `typed` count their effort. */
 export function personAt(page, url) {
   const named = (name) => ({ name, exact: true });
