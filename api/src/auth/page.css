@@ -93,7 +93,7 @@ button {
   letter-spacing: 4px;
 }
 :focus-visible {
-  outline: 2px solid #b4400a;
+  outline: 2px solid #101112;
   outline-offset: 1px;
 }
 button {

@@ -1,9 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { markOnDark } from '@tallyshed/domain/brand';
+import { BRAND, markOnDark } from '@tallyshed/domain/brand';
 import { html } from 'ghtml';
 import { CODE } from './signIn.js';
 
 const STYLE = `<style>${readFileSync(new URL('page.css', import.meta.url), 'utf8')}</style>`;
+const TILE = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-4 -4 56 56" style="background:${BRAND.ink}">${markOnDark}</svg>`;
+const ICON = `data:image/svg+xml,${encodeURIComponent(TILE)}`;
 const ACTION = '/api/v1/auth/authorize';
 
 // ghtml escapes every value, except those marked with "!".
@@ -14,6 +16,7 @@ const page = (station, title, content) => html`<!doctype html>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>${title} · Tallyshed</title>
+  <link rel="icon" href="${ICON}">
   !${STYLE}
 </head>
 <body>

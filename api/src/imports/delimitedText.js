@@ -1,11 +1,12 @@
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
-import AutoDetectDecoderStream from 'autodetect-decoder-stream';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { parse } from 'csv-parse';
+import { ensureString } from 'ensure-string';
 import { sheetRowsOf } from './sheetRows.js';
 import { notAList, unreadable } from './unreadable.js';
 
-const ANY_ENCODING = { defaultEncoding: 'windows-1252', minConfidence: 0.96 };
+// Node 20's own decoder loses the €, curly quotes and dashes of Windows-1252. Only the reading threads load this file.
+globalThis.TextDecoder = TextDecoder;
 
 const AS_PEOPLE_WRITE = {
   record_delimiter: ['\r\r\n', '\r\n', '\n', '\r'],
@@ -33,8 +34,8 @@ async function readRows(text, delimiter, most) {
 }
 
 /** A text's one sheet, once for each delimiter that it might use. */
-export async function sheetsOfText(bytes) {
-  const text = await buffer(new AutoDetectDecoderStream(ANY_ENCODING).end(bytes));
+export function sheetsOfText(bytes) {
+  const text = Buffer.from(ensureString(bytes));
   if (text.subarray(0, CHUNK).includes(0)) throw notAList();
   return ['\t', ';', ',', '|'].map((delimiter) => ({
     name: null,

@@ -56,7 +56,7 @@ test.each([
   ['vessel-list', { 'CNTR NO': 'ABCU1234561' }, 'The check digit does not match'],
   ['vessel-list', { 'B/L': '2.34568E+11' }, 'was rounded by the spreadsheet'],
   ['vessel-list', { CHA: 'Anchor' }, '“Anchor” is not an active firm'],
-  ['vessel-list', { Consignee: 'Importaзгo' }, 'has garbled letters'],
+  ['vessel-list', { Consignee: 'CafÃ©' }, 'has garbled letters'],
   ['vessel-list', { Consignee: 'x'.repeat(201) }, 'Use at most 200 characters'],
   ['vessel-list', { ETA: '30-Feb-2027' }, 'is not a date'],
   ['manifest', { Pkgs: '12 / 14' }, 'holds two numbers'],

@@ -74,7 +74,7 @@ test.each(
   }),
 )('reads a list with %s like a clean one', async (_, file) => expect(await boxesIn(file)).toEqual(BOXES));
 
-test.each(['Café', 'Peña', 'São João', 'Straße', 'Øresund A/S'])(
+test.each(['Café', 'Peña', 'São João', 'Straße', 'Øresund A/S', 'Größe', 'Importação', 'ÉÈ'])(
   'decodes a short file whose only accent is in %s',
   async (name) => {
     for (const encoding of ['utf8', 'latin1']) {

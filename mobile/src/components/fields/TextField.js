@@ -42,6 +42,8 @@ export function TextField({
         onChangeText={change}
         onBlur={onBlur}
         onSubmitEditing={props.multiline ? undefined : submit}
+        // iOS lifts a field above the keyboard only if it does not scroll by itself.
+        scrollEnabled={false}
         wrong={Boolean(error)}
         {...props}
       />

@@ -9,9 +9,8 @@ const PARTS = Object.values(FIELDS).flatMap(({ parts = [] }) => parts);
 // On a package, "NIL" is a mark like "N/M".
 const isGiven = (field, cell) => isFilled(cell) || (field === 'marks' && /^(nil|none)$/i.test(cell));
 
-// A name goes on gate passes and invoices, so one that lost letters or changes alphabet mid-word is not saved.
-const GARBLED =
-  /\ufffd|[ÂÃ][\xa1-\xbf]|â€|[A-Za-z][\u0370-\u05ff\u0e00-\u0e7f]{2}|[\u0370-\u05ff\u0e00-\u0e7f]{2}[A-Za-z]/;
+// A name goes on gate passes and invoices, so one whose letters an earlier program spoiled is not saved.
+const GARBLED = /\ufffd|[ÂÃ][\xa1-\xbf]|â€/;
 
 /** Reads one field of any row: from its column and those beside it, else from the value set for all rows. */
 function fieldReader(kind, field, { columns }, { defaults = {}, wayByField, ...station }) {
