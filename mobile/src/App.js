@@ -5,8 +5,8 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { memo, useEffect, useState } from 'react';
+import { Platform, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch, useSelector } from 'react-redux';
 import { Toasts } from './components/toasts';
@@ -19,15 +19,16 @@ import { Navigation } from './navigation/Navigation';
 import { restoreSession, USER_KEY } from './offline/session.js';
 import { SignIn } from './screens/signIn/SignIn';
 import { CannotStart, FirstRefresh, Interlude } from './screens/signIn/Starting';
+import { Scheme } from './theme';
 
 SplashScreen.preventAutoHideAsync();
 
 const isSignInPopup = answerOpener();
 
-function SignedIn() {
+const SignedIn = memo(function SignedIn() {
   useKeepInSync();
   return useSelector((state) => Boolean(state.workingSet.setup)) ? <Navigation /> : <FirstRefresh />;
-}
+});
 
 function Session() {
   const dispatch = useDispatch();
@@ -75,16 +76,18 @@ export function App({ store }) {
     <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Provider store={store}>
-          {isSignInPopup ? (
-            <Interlude
-              icon="checkmark"
-              title="You can close this window"
-              detail="Tallyshed carries on in the window that opened it."
-            />
-          ) : (
-            <Session />
-          )}
-          <Toasts />
+          <Scheme value={useColorScheme() === 'dark' ? 'dark' : 'light'}>
+            {isSignInPopup ? (
+              <Interlude
+                icon="checkmark"
+                title="You can close this window"
+                detail="Tallyshed carries on in the window that opened it."
+              />
+            ) : (
+              <Session />
+            )}
+            <Toasts />
+          </Scheme>
         </Provider>
       </SafeAreaProvider>
     </GestureRoot>

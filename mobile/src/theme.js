@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 const tone = (text, fill, border) => ({ text, fill, border });
 
@@ -62,7 +63,10 @@ export const fonts = {
   mono: 'JetBrainsMono_600SemiBold',
 };
 
-const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+/** `light` or `dark`. It is read from the device once, since in a browser each reading adds a listener on every draw. */
+export const Scheme = createContext('light');
+
+const useScheme = () => useContext(Scheme);
 
 export const useColors = () => palettes[useScheme()];
 

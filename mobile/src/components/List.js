@@ -55,6 +55,8 @@ export function List({
   const list = ref ?? ownRef;
   const view = JSON.stringify(startsOver);
   useEffect(() => list.current.scrollToOffset({ offset: 0, animated: false }), [list, view]);
+  // At its top the list draws little more than what shows, so that each key of a search has little to redraw.
+  const [scrolled, setScrolled] = useState(false);
   // The end is reported once, perhaps while a page is on its way or after one that added nothing new.
   const [endSeenAt, setEndSeenAt] = useState(null);
   useEffect(() => {
@@ -70,9 +72,10 @@ export function List({
       numColumns={columns}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      initialNumToRender={7}
+      initialNumToRender={6}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={scrolled ? 5 : 1.2}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
