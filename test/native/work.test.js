@@ -183,6 +183,10 @@ test('a question over a sheet closes with it, and on iOS is never a second Modal
   await tap('Close');
   sees('Leave without saving?');
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.select({ ios: 1, android: 2 }));
+  // So soon, this is the second half of a double tap.
+  await tap('Leave');
+  sees('Leave without saving?');
+  await wait(1000);
   await tap('Leave');
   seesNo('Leave without saving?');
   expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);

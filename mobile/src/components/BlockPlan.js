@@ -6,8 +6,12 @@ import { fonts, TARGET, useColors } from '../theme';
 import { Row, Stack } from './Layout';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { useBlockPart } from './useBlockPart';
 
 const [WIDTH, GAP, TIER, LABEL, PAD] = [60, 4, 10, 20, 5];
+
+// A whole large block would bury the rest of a form, and Android draws a picture as one bitmap of its full size.
+const [ROWS_SHOWN, BAYS_SHOWN] = [6, 24];
 
 const styles = StyleSheet.create({ stack: { position: 'absolute', width: WIDTH } });
 
@@ -53,22 +57,26 @@ const plainly = () => 'box';
 /**
  * A block from above: a cell for each stack, and in it a bar for each tier from the ground up.
  * `kindOf(boxes)` colours an occupied slot, and `chosen` is the code of a slot to pick out.
+ * Where a slot is `typable` too, the Tab key passes the drawing in one step.
  */
-export function BlockPlan({ block, occupancy, chosen, kindOf = plainly, onStack }) {
+export function BlockPlan({ block, occupancy, chosen, kindOf = plainly, typable, onStack }) {
   const colors = useColors();
   const scroller = useRef();
   const height = Math.max(TARGET, block.tiers * TIER + LABEL + PAD);
-  const stacks = useMemo(
-    () =>
-      stacksOf(block, occupancy).map((stack) => ({
-        ...stack,
-        x: 1 + (stack.bay - 1) * (WIDTH + GAP),
-        y: 1 + (stack.row - 1) * (height + GAP),
-      })),
-    [block, occupancy, height],
-  );
+  const whole = useMemo(() => stacksOf(block, occupancy), [block, occupancy]);
+  const hasChosen = ({ slots }) => slots.some(({ code }) => code === chosen);
+  const home = whole.find(hasChosen);
+  const rows = useBlockPart('Row', block.rows, ROWS_SHOWN, home?.row);
+  const bays = useBlockPart('Bay', block.bays, BAYS_SHOWN, home?.bay);
+  const stacks = whole
+    .filter(({ row, bay }) => rows.has(row) && bays.has(bay))
+    .map((stack) => ({
+      ...stack,
+      x: 1 + (stack.bay - bays.first) * (WIDTH + GAP),
+      y: 1 + (stack.row - rows.first) * (height + GAP),
+    }));
 
-  // One path for each colour, since a large block has thousands of slots.
+  // One path for each colour, since a large block has hundreds of slots.
   const paths = {};
   for (const { x, y, slots } of stacks) {
     for (const { code, tier, closed, boxes } of slots) {
@@ -79,20 +87,24 @@ export function BlockPlan({ block, occupancy, chosen, kindOf = plainly, onStack 
         shapeOf(kind)(x + PAD, y + height - LABEL - tier * TIER + 2, WIDTH - 2 * PAD, TIER - 2);
     }
   }
-  const picked = stacks.find(({ slots }) => slots.some(({ code }) => code === chosen));
+  const picked = stacks.find(hasChosen);
   const revealPicked = () =>
     picked && scroller.current.scrollTo({ x: Math.max(0, picked.x - 2 * WIDTH), animated: false });
 
   return (
     <Stack gap="sm">
+      {rows.chips}
+      {bays.chips}
       <ScrollView
+        key={bays.first}
         ref={scroller}
         horizontal
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={revealPicked}
       >
         <View role="group" aria-label={`Block ${block.code}`}>
-          <Svg width={block.bays * (WIDTH + GAP)} height={block.rows * (height + GAP)} aria-hidden>
+          <Svg width={bays.count * (WIDTH + GAP)} height={rows.count * (height + GAP)} aria-hidden>
             <Path
               d={stacks.map(({ x, y }) => rectangle(x, y, WIDTH, height)).join('')}
               fill={colors.card}
@@ -131,6 +143,7 @@ export function BlockPlan({ block, occupancy, chosen, kindOf = plainly, onStack 
             <Tap
               key={stack.code}
               label={`Stack ${stack.code}: ${stack.slots.flatMap(({ boxes }) => boxes.map(({ number }) => number)).join(', ') || 'empty'}`}
+              tabIndex={typable ? -1 : 0}
               onPress={() => onStack(stack)}
               style={[styles.stack, { left: stack.x, top: stack.y, height }]}
             />

@@ -30,6 +30,7 @@ const useStyles = themed((colors) => ({
     paddingVertical: space.md,
   },
   fact: { flexGrow: 1, flexBasis: '40%', minWidth: 120 },
+  longFact: { flexBasis: '100%' },
   sectionHead: { marginTop: -space.md, marginBottom: -space.sm },
 }));
 
@@ -102,7 +103,9 @@ export function Section({ title, action, children }) {
   );
 }
 
-/** Labelled values, two to a row. Those with nothing to say are left out. */
+const LONG_FACT = 48;
+
+/** Labelled values, two to a row unless they are long. Those with nothing to say are left out. */
 export function Facts({ of }) {
   const styles = useStyles();
   return (
@@ -110,7 +113,7 @@ export function Facts({ of }) {
       {Object.entries(of)
         .filter(([, value]) => value || value === 0)
         .map(([label, value]) => (
-          <View key={label} style={styles.fact}>
+          <View key={label} style={[styles.fact, value.length > LONG_FACT && styles.longFact]}>
             <Text kind="small">{label}</Text>
             <Text selectable>{value}</Text>
           </View>

@@ -38,7 +38,7 @@ export function Chip({ title, count, icon, chosen, fill, role = 'radio', ...prop
       {...props}
     >
       {icon && <Icon name={icon} ink={ink} size={18} />}
-      <Text kind="label" ink={ink}>
+      <Text kind="label" ink={ink} numberOfLines={2}>
         {title}
       </Text>
       {count !== undefined && (

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button } from './Button';
 import { DatePicker } from './DatePicker';
 import { Grid } from './Layout';
@@ -5,7 +6,14 @@ import { Sheet } from './Sheet';
 
 /** A list's filter sheet: its own choices as `children`, then a first and a last day. Changes apply at once. */
 export function DaysFilter({ labels, filter, onChange, onClose, children }) {
-  const clear = () => onChange(Object.fromEntries(Object.keys(filter).map((name) => [name, undefined])));
+  // A day whose year is half typed is no filter yet, but must stay in its field.
+  const [days, setDays] = useState(filter);
+  function change(changes) {
+    setDays({ ...days, ...changes });
+    onChange(changes);
+  }
+  const clear = () =>
+    change(Object.fromEntries(Object.keys({ ...filter, ...days }).map((name) => [name, undefined])));
   const foot = (
     <Grid>
       <Button title="Clear filters" onPress={clear} />
@@ -19,8 +27,8 @@ export function DaysFilter({ labels, filter, onChange, onClose, children }) {
         <DatePicker
           key={name}
           label={label}
-          value={filter[name]}
-          onChange={(date) => onChange({ [name]: date || undefined })}
+          value={days[name]}
+          onChange={(date) => change({ [name]: date || undefined })}
         />
       ))}
     </Sheet>

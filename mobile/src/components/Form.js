@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { withReason } from '@tallyshed/domain/schemas/fields';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
+import { useAskBeforeUnload } from '../hooks/useAskBeforeUnload';
 import { useSavingForm } from '../hooks/useSavingForm';
 import { useWrite } from '../hooks/useServer';
 import { Button } from './Button';
@@ -13,11 +14,16 @@ import { Opener } from './Opener';
 import { Screen } from './Screen';
 import { ConfirmSheet, Sheet } from './Sheet';
 import { Text } from './Text';
-import { confirm } from './toasts';
+import { clearToast, confirm } from './toasts';
 
 /** The save button, under whatever stopped the last try. `remedy` is the form's own way out of a refusal. */
 function SaveBar({ form, save = 'Save', onSave = form.submit, verdict, remedy, beside }) {
   const { errors } = useFormState({ control: form.control });
+  const stopped = Boolean(form.problem) || Object.keys(errors).length > 0;
+  // The last box's "saved" would cover this one's refusal.
+  useEffect(() => {
+    if (stopped) clearToast();
+  }, [stopped]);
   return (
     <>
       <Problem problem={form.problem} retry={form.retry ?? form.submit}>
@@ -26,7 +32,7 @@ function SaveBar({ form, save = 'Save', onSave = form.submit, verdict, remedy, b
         )}
         {remedy}
       </Problem>
-      {!form.problem && Object.keys(errors).length > 0 && (
+      {stopped && !form.problem && (
         <Text kind="label" ink="danger">
           Not saved yet. Check the messages in red.
         </Text>
@@ -63,14 +69,23 @@ export function FormScreen({ form, title, subtitle, narrow = true, kept, onAband
   usePreventRemove(isDirty && !kept, ({ data }) =>
     form.finishing.current ? navigation.dispatch(data.action) : setLeaving(data.action),
   );
+  useAskBeforeUnload(isDirty && !kept);
+  // Enter in a field must not do what the disabled button refuses.
+  const forFields = bar.verdict?.ok === false ? { ...form, submit: undefined } : form;
 
   function leave() {
     onAbandon?.();
     navigation.dispatch(leaving);
   }
   return (
-    <FormContext value={form}>
-      <Screen title={title} subtitle={subtitle} narrow={narrow} foot={<SaveBar form={form} {...bar} />}>
+    <FormContext value={forFields}>
+      <Screen
+        title={title}
+        subtitle={subtitle}
+        narrow={narrow}
+        tries={form.tries}
+        foot={<SaveBar form={form} {...bar} />}
+      >
         <Stack gap="lg">{children}</Stack>
       </Screen>
       {leaving && <AskBeforeLeaving onConfirm={leave} onClose={() => setLeaving(null)} />}
@@ -81,10 +96,12 @@ export function FormScreen({ form, title, subtitle, narrow = true, kept, onAband
 export function FormSheet({ form, title, onClose, children, ...bar }) {
   const { isDirty } = useFormState({ control: form.control });
   const [leaving, setLeaving] = useState(false);
+  useAskBeforeUnload(isDirty);
   return (
     <FormContext value={form}>
       <Sheet
         title={title}
+        tries={form.tries}
         onClose={isDirty ? () => setLeaving(true) : onClose}
         foot={<SaveBar form={form} {...bar} />}
       >

@@ -1,10 +1,11 @@
 import { Stack } from './Layout';
+import { useFindableWhen } from './Scroller';
 import { Text } from './Text';
 
 /** A control with its label above, and its hint or its error below. */
 export function Labelled({ label, optional, hint, error, children }) {
   return (
-    <Stack gap="xs">
+    <Stack ref={useFindableWhen(Boolean(error))} gap="xs">
       <Text kind="label">
         {label}
         {optional && <Text kind="small"> (optional)</Text>}

@@ -7,14 +7,14 @@ import { Chips } from './Chips';
 import { Icon } from './Icon';
 import { SearchBox } from './Input';
 import { Sheet } from './Sheet';
-import { NoMatch } from './States';
+import { Empty, NoMatch } from './States';
 import { Text } from './Text';
 
 const SHOWN = 60;
 const search = searchBy(({ title, detail }) => [title, detail]);
 
 /** Picks one of `{ value, title, detail? }`. With `orTyped`, the options are short names and any other may be typed. */
-export function PickSheet({ title, options, value, orTyped, onPick, onClose }) {
+export function PickSheet({ title, options, value, orTyped, hint, onPick, onClose }) {
   const [typed, setTyped] = useState('');
   const { wide } = useLayout();
   const found = search(options, typed);
@@ -58,7 +58,9 @@ export function PickSheet({ title, options, value, orTyped, onPick, onClose }) {
           ))}
         </Lines>
       )}
-      {!orTyped && !found.length && <NoMatch />}
+      {!orTyped &&
+        !found.length &&
+        (typed ? <NoMatch /> : <Empty title="Nothing to choose from" detail={hint} />)}
       {found.length > SHOWN && (
         <Text kind="small">{found.length - SHOWN} more. Type to narrow the list.</Text>
       )}

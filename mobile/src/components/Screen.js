@@ -6,6 +6,7 @@ import { space, TARGET, themed } from '../theme';
 import { IconButton } from './Button';
 import { LinkStrip } from './Freshness';
 import { Row, Stack } from './Layout';
+import { Scroller } from './Scroller';
 import { Awaiting } from './States';
 import { Text } from './Text';
 
@@ -37,7 +38,7 @@ function Head({ title, overline, subtitle, actions }) {
           <Text kind="overline" numberOfLines={1} maxFontSizeMultiplier={1.2}>
             {overline}
           </Text>
-          <Text kind="title" role="heading" maxFontSizeMultiplier={1.2}>
+          <Text kind="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.2}>
             {title}
           </Text>
         </Stack>
@@ -87,7 +88,7 @@ function Head({ title, overline, subtitle, actions }) {
  * Every screen's frame. A tab's screen has an `overline`; any other has a back arrow. `foot` holds the main action.
  * The children scroll, unless they are a list and say `fixed`. `narrow` keeps a form readable on a desktop.
  */
-export function Screen({ foot, fixed, narrow, banner = true, children, ...head }) {
+export function Screen({ foot, fixed, narrow, banner = true, tries, children, ...head }) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const aboveTabs = !useLayout().wide && head.overline;
@@ -107,13 +108,9 @@ export function Screen({ foot, fixed, narrow, banner = true, children, ...head }
             {children}
           </Stack>
         ) : (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.body, narrow && styles.narrow]}
-          >
+          <Scroller tabIndex={0} tries={tries} contentContainerStyle={[styles.body, narrow && styles.narrow]}>
             {children}
-          </ScrollView>
+          </Scroller>
         )}
         {Boolean(foot) && (
           <ScrollView

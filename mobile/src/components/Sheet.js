@@ -1,12 +1,16 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from '../device/Overlay';
 import { useAction } from '../hooks/useAction';
+import { useFocusReturn } from '../hooks/useFocusReturn';
 import { useLayout } from '../hooks/useLayout';
 import { corner, space, themed } from '../theme';
 import { Button, IconButton } from './Button';
 import { Row, Stack } from './Layout';
 import { Problem } from './Notice';
+import { Scroller } from './Scroller';
+import { DOUBLE_TAP_MS } from './Tap';
 import { Text } from './Text';
 
 const useStyles = themed((colors) => ({
@@ -26,13 +30,30 @@ const useStyles = themed((colors) => ({
   scroller: { flexGrow: 0 },
   body: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
   foot: { padding: space.lg, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.border },
+  numb: { pointerEvents: 'none' },
 }));
 
+/** A sheet's buttons come up under the thumb that opened it, so they sit out the second half of a double tap. */
+function Foot({ children }) {
+  const styles = useStyles();
+  const [numb, setNumb] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setNumb(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Stack gap="sm" style={[styles.foot, numb && styles.numb]}>
+      {children}
+    </Stack>
+  );
+}
+
 /** A sheet from the foot of a phone, or a dialog on a desktop. It is open for as long as it is drawn. */
-export function Sheet({ title, onClose, foot, children }) {
+export function Sheet({ title, onClose, foot, tries, children }) {
   const styles = useStyles();
   const { wide } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
+  useFocusReturn();
   return (
     <Overlay title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.middle]}>
@@ -45,18 +66,10 @@ export function Sheet({ title, onClose, foot, children }) {
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroller}
-            contentContainerStyle={styles.body}
-          >
+          <Scroller tries={tries} style={styles.scroller} contentContainerStyle={styles.body}>
             {children}
-          </ScrollView>
-          {Boolean(foot) && (
-            <Stack gap="sm" style={styles.foot}>
-              {foot}
-            </Stack>
-          )}
+          </Scroller>
+          {Boolean(foot) && <Foot>{foot}</Foot>}
         </View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -69,14 +82,16 @@ export function ConfirmSheet({ title, detail, yes, no = 'Go back', kind = 'dange
     await onConfirm();
     onClose();
   });
+  const answers = (
+    <>
+      <Button title={yes} kind={kind} busy={action.busy} onPress={action.run} />
+      <Button title={no} onPress={onClose} />
+    </>
+  );
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose} foot={answers}>
       <Text>{detail}</Text>
       <Problem {...action} />
-      <Stack gap="sm">
-        <Button title={yes} kind={kind} busy={action.busy} onPress={action.run} />
-        <Button title={no} onPress={onClose} />
-      </Stack>
     </Sheet>
   );
 }

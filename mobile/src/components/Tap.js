@@ -1,6 +1,8 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { TARGET } from '../theme';
 
+export const DOUBLE_TAP_MS = 400;
+
 const styles = StyleSheet.create({
   target: { minHeight: TARGET, minWidth: TARGET },
   pressed: { opacity: 0.55 },

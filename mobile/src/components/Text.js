@@ -33,7 +33,8 @@ const useInks = themed(({ tones, text, muted, accent, onPrimary }) => {
 });
 
 const QUIET = new Set(['small', 'overline']);
-const layout = StyleSheet.create({ fits: { flexShrink: 1 }, grows: { flex: 1 } });
+// Without a least width, a browser lets one long word push its neighbours off the screen.
+const layout = StyleSheet.create({ fits: { flexShrink: 1, minWidth: 0 }, grows: { flex: 1, minWidth: 0 } });
 
 /** `ink` is a colour or a tone of the theme. `grow` takes the free width of a row. */
 export function Text({ kind = 'body', ink = QUIET.has(kind) ? 'muted' : 'text', grow, style, ...props }) {

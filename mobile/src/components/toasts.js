@@ -35,6 +35,8 @@ export const Toasts = () => (
   <Toast config={config} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 88} swipeable={false} />
 );
 
+export const clearToast = () => Toast.hide();
+
 /** Says that something is done, to the eye, the hand and a screen reader. */
 export function confirm(words) {
   Toast.show({ text1: words, visibilityTime: 3500 });

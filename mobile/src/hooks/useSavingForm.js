@@ -29,6 +29,7 @@ export function useSavingForm({ schema, values, version, save }) {
   const catchUp = useCatchUp();
   const [openedOn, setOpenedOn] = useState(version);
   const [reloading, setReloading] = useState(false);
+  const [tries, setTries] = useState(0);
   // Leaving as part of a save is not abandoning the form.
   const finishing = useRef(false);
 
@@ -52,7 +53,7 @@ export function useSavingForm({ schema, values, version, save }) {
   });
   const action = useAction(async () => {
     await preparing.current;
-    await checkAndSave();
+    await checkAndSave().finally(() => setTries((count) => count + 1));
   });
 
   useEffect(() => {
@@ -75,6 +76,7 @@ export function useSavingForm({ schema, values, version, save }) {
     problem: action.problem,
     clearProblem: action.clear,
     submit: () => action.run(),
+    tries,
     reload,
     holdSave,
     finishing,

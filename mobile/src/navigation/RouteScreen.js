@@ -1,14 +1,13 @@
 import { MESSAGES } from '@tallyshed/domain/words';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Button } from '../components/Button';
 import { Screen } from '../components/Screen';
 import { Awaiting, Empty } from '../components/States';
 import { useCan } from '../hooks/useStation';
 import * as firstScreens from '../screens/first';
+import { soundParamsOf } from './params';
 import { open, ROUTES } from './routes';
-
-const NO_PARAMS = {};
 
 let screens = firstScreens;
 
@@ -20,6 +19,7 @@ export async function loadLaterScreens() {
 function Loaded({ route, navigation }) {
   const [attempt, setAttempt] = useState({});
   const Component = screens[route.name];
+  const params = useMemo(() => soundParamsOf(route.name, route.params), [route.name, route.params]);
   useEffect(() => {
     if (Component || attempt.problem) return;
     const problem = { message: 'This screen could not be fetched. Try again, or reload the page.' };
@@ -29,7 +29,7 @@ function Loaded({ route, navigation }) {
     );
   }, [Component, attempt]);
 
-  if (Component) return <Component params={route.params ?? NO_PARAMS} navigation={navigation} />;
+  if (Component) return <Component params={params} navigation={navigation} />;
   return (
     <Screen title={ROUTES[route.name].title}>
       <Awaiting problem={attempt.problem} retry={() => setAttempt({})} />

@@ -76,7 +76,14 @@ export function Picker({ options, value, onChange, ...field }) {
     <Labelled {...field}>
       <Opener as={Picked} label={field.label} words={words} wrong={Boolean(field.error)}>
         {(close) => (
-          <PickSheet title={field.label} options={options} value={value} onPick={onChange} onClose={close} />
+          <PickSheet
+            title={field.label}
+            hint={field.hint}
+            options={options}
+            value={value}
+            onPick={onChange}
+            onClose={close}
+          />
         )}
       </Opener>
     </Labelled>

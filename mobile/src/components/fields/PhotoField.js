@@ -7,7 +7,7 @@ import { keepPhoto } from '../../offline/photos.js';
 import { Button } from '../Button';
 import { Labelled } from '../Labelled';
 import { Grid } from '../Layout';
-import { Notice } from '../Notice';
+import { Notice, Problem } from '../Notice';
 import { Photos } from '../photos/Photos';
 import { Viewfinder } from '../photos/Viewfinder';
 import { useField } from './useField';
@@ -58,12 +58,7 @@ export function PhotoField({
 
   const hint = photos.length ? `${photos.length} of ${most}. Open one to look closer or remove it.` : none;
   return (
-    <Labelled
-      label={label}
-      optional
-      hint={hint}
-      error={error ?? (camera.problem ?? library.problem)?.message}
-    >
+    <Labelled label={label} optional hint={hint} error={error}>
       <Photos
         photos={photos}
         noun={noun}
@@ -71,6 +66,7 @@ export function PhotoField({
         onRemove={(gone) => onChange(photos.filter((photo) => photo !== gone))}
       />
       {Boolean(noteOn(denied)) && <Notice tone="warning" title={noteOn(denied)} />}
+      <Problem problem={camera.problem ?? library.problem} />
       {room > 0 && (
         <Grid>
           {!logo && <Button title="Camera" icon="camera-outline" busy={camera.busy} onPress={camera.run} />}

@@ -21,8 +21,8 @@ export function SealField({ visit, label = 'Seal check', under = '', optional })
   return (
     <Stack gap="sm">
       <Labelled label={label} optional={optional} error={error}>
-        <Row spread wrap gap="none" style={{ minHeight: 48, marginTop: -12, marginBottom: -4 }}>
-          <Text ink="muted">
+        <Row style={{ minHeight: 48, marginTop: -12, marginBottom: -4 }}>
+          <Text ink="muted" grow style={{ paddingVertical: 12 }}>
             Expected <Text kind="number">{expectedSealOf(visit)}</Text>
           </Text>
           {!takesNumber && <Button kind="link" title="Different number" onPress={() => setDiffers(true)} />}

@@ -14,6 +14,7 @@ import { Opener } from '../../components/Opener';
 import { Arrived, Screen } from '../../components/Screen';
 import { Empty } from '../../components/States';
 import { Text } from '../../components/Text';
+import { confirm } from '../../components/toasts';
 import { useRead, useWrite } from '../../hooks/useServer';
 import { addListItems, listItems, retireListItems } from '../../services/station.js';
 
@@ -73,6 +74,7 @@ function Items({ items, kind, onKind }) {
 
   async function flipChosen() {
     await write(retireListItems({ ids: chosen.ids, retired: !chosen.retired }));
+    confirm(`${counted(chosen.ids.length, 'item')} ${chosen.retired ? 'restored' : 'retired'}`);
     setChosen({ ids: [] });
   }
   function group(title, retired, hint) {

@@ -1,6 +1,7 @@
 import { invitation, userProfile } from '@tallyshed/domain/schemas/station';
 import { searchBy } from '@tallyshed/domain/search';
 import { ROLES } from '@tallyshed/domain/vocabulary';
+import { useState } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { Badge } from '../../components/Badge';
 import { optionsOf } from '../../components/Chips';
@@ -10,6 +11,7 @@ import { EmailField, TextField } from '../../components/fields/TextField';
 import { useValueOf } from '../../components/fields/useField';
 import { WriteSheet } from '../../components/Form';
 import { Stack } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { ConfirmButton } from '../../components/Opener';
 import { Arrived } from '../../components/Screen';
 import { confirm } from '../../components/toasts';
@@ -41,17 +43,18 @@ function ProfileFields() {
 
 function Access({ user: { id, name, active }, onDone }) {
   const write = useWrite();
-  const doing = (request, words) => async () => {
-    await write(request);
-    confirm(words);
+  const [done, setDone] = useState(null);
+  const setActive = (wanted) => async () => {
+    await write(editUser(id, { active: wanted }));
+    confirm(`${name} ${wanted ? 'reactivated' : 'deactivated'}`);
     onDone();
   };
-  if (!active)
-    return (
-      <ActionButton title="Reactivate" act={doing(editUser(id, { active: true }), `${name} reactivated`)} />
-    );
+  // These leave the sheet open with whatever was typed in it, and it would hide a toast.
+  const doing = (request, words) => () => write(request).then(() => setDone(words));
+  if (!active) return <ActionButton title="Reactivate" act={setActive(true)} />;
   return (
     <Stack gap="sm">
+      {done && <Notice tone="good" title={done} />}
       <ActionButton
         title="Send the invitation again"
         icon="mail-outline"
@@ -71,7 +74,7 @@ function Access({ user: { id, name, active }, onDone }) {
         question={`Deactivate ${name}?`}
         detail="They lose access at once. Their records stay, and you can reactivate them."
         yes="Deactivate account"
-        onConfirm={doing(editUser(id, { active: false }), `${name} deactivated`)}
+        onConfirm={setActive(false)}
       />
     </Stack>
   );

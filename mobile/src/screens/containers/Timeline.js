@@ -79,7 +79,7 @@ function Step({ step, before, children }) {
       </View>
       <Stack gap="xs" grow style={[styles.words, before && styles.spaced]}>
         <Row wrap>
-          <Text kind="strong" style={step.record?.voidedAt && styles.struck}>
+          <Text kind="strong" numberOfLines={4} style={step.record?.voidedAt && styles.struck}>
             {step.title}
           </Text>
           {step.entry && <QueueMark entries={[step.entry]} />}

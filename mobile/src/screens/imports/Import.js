@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { Arrived, Screen } from '../../components/Screen';
 import { ConfirmSheet } from '../../components/Sheet';
 import { Empty } from '../../components/States';
+import { useAskBeforeUnload } from '../../hooks/useAskBeforeUnload';
 import { useCan } from '../../hooks/useStation';
 import { useVisit } from '../../hooks/useVisits';
 import { NoSuchPage } from '../home/NoSuchPage';
@@ -28,6 +29,7 @@ function Flow({ kind, box, title, navigation }) {
   const hasWork = flow.step === 'source' ? flow.pasted !== '' : flow.step !== 'done';
   usePreventRemove(hasWork, ({ data }) => setLeaving(data.action));
 
+  useAskBeforeUnload(hasWork);
   const Step = STEPS[flow.step];
   return (
     <>

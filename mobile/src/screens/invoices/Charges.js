@@ -8,6 +8,8 @@ import { space } from '../../theme';
 
 const sumInWords = (line) => `${line.qty} × ${moneyInWords(line.rate)} = ${moneyInWords(amountOf(line))}`;
 
+const isUnweighed = (line) => line.unit === 'PER_TONNE' && Number(line.qty) === 0;
+
 /** Priced lines and their totals, by the rule that the server uses. With `onLine`, each line opens. */
 export function Charges({ lines, taxRatePct, currency, gateInAt, onLine }) {
   const time = useStationTime();
@@ -18,7 +20,7 @@ export function Charges({ lines, taxRatePct, currency, gateInAt, onLine }) {
     Total: total,
   };
   const detailOf = (line) =>
-    line.unit === 'PER_TONNE' && Number(line.qty) === 0
+    isUnweighed(line)
       ? 'No weight is tallied yet. Enter the tonnes.'
       : [sumInWords(line), periodInWords(line, gateInAt, time)].filter(Boolean).join('\n');
 
@@ -27,12 +29,18 @@ export function Charges({ lines, taxRatePct, currency, gateInAt, onLine }) {
       {lines.map((line, index) => (
         <Line
           key={index}
+          {...(isUnweighed(line) && { icon: 'warning', ink: 'warning' })}
           title={line.description}
           detail={detailOf(line)}
           onPress={onLine && (() => onLine(index))}
         />
       ))}
-      {!lines.length && <Line title="No charges" detail="Nothing in the tariff is due for this box." />}
+      {!lines.length && (
+        <Line
+          title="No charges"
+          detail={onLine ? 'Add a line for whatever is to be billed.' : 'Nothing is billed for this box.'}
+        />
+      )}
       <Stack gap="xs" style={{ padding: space.lg }}>
         {Object.entries(totals).map(([name, amount]) => (
           <Row key={name} spread wrap>

@@ -8,8 +8,10 @@ import { Chips, namesAsOptions } from '../../components/Chips';
 import { ReasonButton } from '../../components/Form';
 import { Stack } from '../../components/Layout';
 import { Arrived, Screen } from '../../components/Screen';
+import { HoldBanner } from '../../components/VisitCard';
 import { useRead } from '../../hooks/useServer';
 import { useCan, useStationTime } from '../../hooks/useStation';
+import { useVisits } from '../../hooks/useVisits';
 import { changeInvoice, invoiceDetail } from '../../services/invoices.js';
 import { invoicePaper } from '../../services/papers.js';
 import { Charges } from './Charges';
@@ -107,15 +109,19 @@ function Shown({ invoice, navigation }) {
   // The editor starts afresh from each of its own saves.
   const [saves, setSaves] = useState(0);
   const { number, sizeType, loadType, blNumber } = invoice.container;
+  const visit = useVisits().find(({ id }) => id === invoice.containerId);
   const heading = (
-    <Lines>
-      <Line
-        title={number}
-        detail={dotted(`${sizeType} ${loadType}`, blNumber)}
-        end={<InvoiceStatus status={invoice.status} />}
-        onPress={() => navigation.navigate('Container', { id: invoice.containerId })}
-      />
-    </Lines>
+    <>
+      <Lines>
+        <Line
+          title={number}
+          detail={dotted(`${sizeType} ${loadType}`, blNumber)}
+          end={<InvoiceStatus status={invoice.status} />}
+          onPress={() => navigation.navigate('Container', { id: invoice.containerId })}
+        />
+      </Lines>
+      {visit && <HoldBanner visit={visit} />}
+    </>
   );
   if (invoice.status !== 'DRAFT') return <Issued invoice={invoice} heading={heading} />;
   return (

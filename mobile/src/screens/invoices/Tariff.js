@@ -1,4 +1,5 @@
 import { moneyInWords } from '@tallyshed/domain/money';
+import { across } from '@tallyshed/domain/schemas/fields';
 import { tariffRow } from '@tallyshed/domain/schemas/invoices';
 import { LOAD_TYPES, SIZE_TYPES, TARIFF_UNITS } from '@tallyshed/domain/vocabulary';
 import { counted, dotted } from '@tallyshed/domain/words';
@@ -15,6 +16,7 @@ import { ConfirmButton } from '../../components/Opener';
 import { Arrived, Screen } from '../../components/Screen';
 import { Empty } from '../../components/States';
 import { Text } from '../../components/Text';
+import { confirm } from '../../components/toasts';
 import { useRead, useWrite } from '../../hooks/useServer';
 import { useCan, useSetup } from '../../hooks/useStation';
 import { replaceTariff, tariffList } from '../../services/invoices.js';
@@ -43,10 +45,20 @@ function RowSheet({ tariff: { items, version }, row, onClose }) {
   const withRow = (...rows) =>
     listed ? items.flatMap((other) => (other.code === row.code ? rows : other)) : [...items, ...rows];
   const current = items.find(({ code }) => code === row.code) ?? row;
+  const hasOwnCode = across(
+    'code',
+    'Another charge has this code.',
+    ({ code }) => code === row.code || !items.some((other) => other.code === code),
+  );
+  async function remove() {
+    await write(replaceTariff({ items: withRow(), version }));
+    confirm(`${row.code} removed`);
+    onClose();
+  }
   return (
     <WriteSheet
       title={listed ? 'Change charge' : 'Add charge'}
-      schema={tariffRow}
+      schema={tariffRow.check(hasOwnCode)}
       values={current}
       version={version}
       request={(values, edits) => replaceTariff({ items: withRow(values), version: edits.version })}
@@ -77,7 +89,7 @@ function RowSheet({ tariff: { items, version }, row, onClose }) {
           question={`Remove ${row.code}?`}
           detail="Invoices that already have it do not change."
           yes="Remove"
-          onConfirm={() => write(replaceTariff({ items: withRow(), version })).then(onClose)}
+          onConfirm={remove}
         />
       )}
     </WriteSheet>

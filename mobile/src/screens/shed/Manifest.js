@@ -10,6 +10,7 @@ import { ConfirmButton, Opener } from '../../components/Opener';
 import { Arrived } from '../../components/Screen';
 import { Empty } from '../../components/States';
 import { Text } from '../../components/Text';
+import { confirm } from '../../components/toasts';
 import { formValuesOf } from '../../hooks/useSavingForm';
 import { useWrite } from '../../hooks/useServer';
 import { useCan } from '../../hooks/useStation';
@@ -68,7 +69,7 @@ function EditSheet({ line, onClose }) {
         question="Remove this line?"
         detail={`${line.marks} will no longer be expected.`}
         yes="Remove"
-        onConfirm={() => write(removeManifestLine(line.id))}
+        onConfirm={() => write(removeManifestLine(line.id)).then(() => confirm('Line removed'))}
       />
     </WriteSheet>
   );

@@ -11,13 +11,14 @@ import { Notice } from '../../components/Notice';
 import { PickSheet } from '../../components/PickSheet';
 import { Screen } from '../../components/Screen';
 import { Empty, NoMatch } from '../../components/States';
+import { DOUBLE_TAP_MS } from '../../components/Tap';
 import { useSetup } from '../../hooks/useStation';
 import { keyOfTallied, useExtraLines, useTallyActions, useTallyLocation } from '../../hooks/useTally';
 import { tallyDraftOf } from '../../offline/drafts.js';
 import { searchLines } from '../shed/Goods';
 import { TallyGuard } from './TallyGuard';
 import { EDIT_PART, TallyLineSheet } from './TallyLineSheet';
-import { DOUBLE_TAP_MS, TallyRow } from './TallyRow';
+import { TallyRow } from './TallyRow';
 import { TallyTotals } from './TallyTotals';
 
 const NEW_LINE = { id: 'new' };

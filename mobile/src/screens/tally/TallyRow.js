@@ -4,12 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useTones } from '../../components/Badge';
 import { TapCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { Tap } from '../../components/Tap';
+import { DOUBLE_TAP_MS, Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { asReceived, useTalliedLine } from '../../hooks/useTally';
 import { Goods } from '../shed/Goods';
-
-export const DOUBLE_TAP_MS = 400;
 
 const styles = StyleSheet.create({ tick: { width: 76, alignItems: 'center', justifyContent: 'center' } });
 

@@ -47,6 +47,7 @@ export function SlotField({ name, visit }) {
           block={block}
           occupancy={occupancy}
           chosen={slot}
+          typable
           onStack={({ slots }) => onChange((slots.find(({ boxes }) => !boxes.length) ?? slots.at(-1)).code)}
         />
       )}
