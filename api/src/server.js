@@ -4,7 +4,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject, validatorCompiler } from 'fastify-type-provider-zod';
 import { signInPage } from './auth/routes.js';
 import { serveBrowserBuild } from './http/browserBuild.js';
@@ -25,6 +25,17 @@ const serializers = {
   req: ({ method, url, ip }) => ({ method, path: url.split('?')[0], ip }),
   err: ({ name, code, message, stack }) => ({ type: name, code, message, stack }),
 };
+
+/** One line for each request, with its outcome, where Fastify would write two. */
+class RequestLog extends LogController {
+  incomingRequest() {}
+
+  requestCompleted(err, req, res) {
+    const line = { req, res, responseTime: res.elapsedTime };
+    if (err) res.log.error({ ...line, err }, 'request errored');
+    else res.log.info(line, 'request completed');
+  }
+}
 
 function securityHeaders(redirectUris) {
   const sources = redirectUris
@@ -65,6 +76,7 @@ export function buildServer(parts, { browserBuild, otherApps = [], log = { level
 
   const app = Fastify({
     logger: { ...log, serializers },
+    logController: new RequestLog(),
     trustProxy: trustedProxies,
     frameworkErrors: replyToError,
     requestTimeout: 120_000,
