@@ -1,6 +1,7 @@
 import { deliveryGateOf } from '@tallyshed/domain/deliveryGate';
 import { dwellDays } from '@tallyshed/domain/elapsed';
 import { can, firmScopeOf } from '@tallyshed/domain/permissions';
+import { sql } from 'kysely';
 import { withLines } from '../cargo/lines.js';
 import { compiledOnce } from '../db/compiledOnce.js';
 import { asText, packLists, unpackLists } from '../db/lists.js';
@@ -8,7 +9,8 @@ import { firstOf, withAuthor } from '../db/rows.js';
 import { containersWithin, VISIT_COLUMNS } from './visits.js';
 
 const VERDICT = ['id', 'number', 'status', 'creditAllowed', 'issuedAt', 'paidAt'];
-const AMOUNTS = ['billTo', ...['subtotal', 'tax', 'total', 'taxRatePct'].map(asText), 'version'];
+const CURRENCY = sql`as_issued #>> '{station,currency}'`.as('currency');
+const AMOUNTS = ['billTo', CURRENCY, ...['subtotal', 'tax', 'total', 'taxRatePct'].map(asText), 'version'];
 const EVENT = [
   'id',
   'entity',

@@ -57,6 +57,8 @@ test('an issued invoice changes with nothing: edits, the tariff or the station',
   const { version } = await station.admin.get('/station');
   await station.admin.patch('/station', { version, name: 'Renamed', currency: 'USD' });
   expect(await station.accounts.get(`/invoices/${issued.id}`)).toEqual(issued);
+  const { invoices } = await station.accounts.get(`/containers/${issued.containerId}`);
+  expect(invoices).toMatchObject([{ total: issued.total, currency: 'INR' }]);
 });
 
 test('a paid invoice cannot be cancelled, and only an admin undoes its payment, with a reason', async () => {
