@@ -8,13 +8,25 @@ import { Darkroom } from './Darkroom';
 
 const NO_CAMERA = { message: 'The camera could not be started. You can still choose from the library.' };
 
+/** A browser reports its camera ready before the first frame has come, so an early shot waits for that. */
+async function shoot(camera, triesLeft = 30) {
+  try {
+    return await camera.takePictureAsync({ quality: 0.9, imageType: 'jpg' });
+  } catch (cause) {
+    if (cause.code !== 'ERR_CAMERA_NOT_READY' || !triesLeft)
+      throw new Error('The camera took no picture. Try again, or choose from the library.', { cause });
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return shoot(camera, triesLeft - 1);
+  }
+}
+
 /** The camera inside the app: Android may kill an app that sends its user out to the system's. */
 export function Viewfinder({ onTaken, onClose }) {
   const camera = useRef();
   const [state, setState] = useState('starting');
   const [torch, setTorch] = useState(false);
   const shutter = useAction(async () => {
-    const { uri } = await camera.current.takePictureAsync({ quality: 0.9, imageType: 'jpg' });
+    const { uri } = await shoot(camera.current);
     await onTaken(uri);
     onClose();
   });

@@ -52,9 +52,9 @@ export function DraftEditor({ invoice, heading, onSaved, children }) {
     values: formValuesOf(invoiceDraft, invoice),
     version: invoice.version,
     async save(_values, edits) {
-      const { number } = await write(changeInvoice(invoice.id, { ...edits, status: goal.current }));
-      confirm(number ? `${number} issued` : 'Draft saved');
-      onSaved();
+      const saved = await write(changeInvoice(invoice.id, { ...edits, status: goal.current }));
+      confirm(saved.number ? `${saved.number} issued` : 'Draft saved');
+      onSaved(saved);
     },
   });
   function saveAs(status) {

@@ -105,9 +105,10 @@ function Issued({ invoice, heading }) {
   );
 }
 
-function Shown({ invoice, navigation }) {
-  // The editor starts afresh from each of its own saves.
-  const [saves, setSaves] = useState(0);
+function Shown({ fetched, navigation }) {
+  // The editor starts afresh from the reply to each of its own saves, which can be ahead of the read.
+  const [saved, setSaved] = useState(null);
+  const invoice = saved?.version > fetched.version ? saved : fetched;
   const { number, sizeType, loadType, blNumber } = invoice.container;
   const visit = useVisits().find(({ id }) => id === invoice.containerId);
   const heading = (
@@ -125,7 +126,7 @@ function Shown({ invoice, navigation }) {
   );
   if (invoice.status !== 'DRAFT') return <Issued invoice={invoice} heading={heading} />;
   return (
-    <DraftEditor key={saves} invoice={invoice} heading={heading} onSaved={() => setSaves(saves + 1)}>
+    <DraftEditor key={saved?.version} invoice={invoice} heading={heading} onSaved={setSaved}>
       <CancelButton invoice={invoice} />
     </DraftEditor>
   );
@@ -133,6 +134,6 @@ function Shown({ invoice, navigation }) {
 
 export const Invoice = ({ params, navigation }) => (
   <Arrived read={useRead(invoiceDetail(params.id))} title="Invoice">
-    {(invoice) => <Shown invoice={invoice} navigation={navigation} />}
+    {(invoice) => <Shown fetched={invoice} navigation={navigation} />}
   </Arrived>
 );
