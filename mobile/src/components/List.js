@@ -58,10 +58,16 @@ export function List({
   // At its top the list draws little more than what shows, so that each key of a search has little to redraw.
   const [scrolled, setScrolled] = useState(false);
   // The end is reported once, perhaps while a page is on its way or after one that added nothing new.
-  const [endSeenAt, setEndSeenAt] = useState(null);
-  useEffect(() => {
-    if (endSeenAt === items?.length) pages?.more();
-  });
+  const endSeenAt = useRef(null);
+  const extent = `${view} ${items?.length}`;
+  function pageOn() {
+    if (endSeenAt.current === extent && pages?.items) pages.more();
+  }
+  function seeEnd() {
+    endSeenAt.current = extent;
+    pageOn();
+  }
+  useEffect(pageOn);
   const waiting = pages && (!pages.items || pages.hasMore || pages.problem);
 
   return (
@@ -82,7 +88,7 @@ export function List({
       refreshControl={
         <PullToRefresh refreshing={pull.busy} onRefresh={pull.run} tintColor={useColors().muted} />
       }
-      onEndReached={pages ? () => setEndSeenAt(items?.length) : undefined}
+      onEndReached={seeEnd}
       onEndReachedThreshold={1}
       // Android closes the sheet of a card that it clips, as when the keyboard shortens the list.
       removeClippedSubviews={false}
