@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 const tone = (text, fill, border) => ({ text, fill, border });
 
-export const palettes = {
+const palettes = {
   light: {
     ground: '#F7F7F5',
     card: '#FFFFFF',

@@ -67,5 +67,9 @@ for (const [name, device] of Object.entries(DEVICES)) {
       await admin.sees(words);
       await inspect(admin.page, `${index + 10}-${route}`);
     }
+
+    await admin.go('/admin/users');
+    await admin.tap(/^Sample Clerk/, 'Deactivate');
+    await inspect(admin.page, 'SheetOverSheet');
   });
 }

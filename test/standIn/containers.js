@@ -12,7 +12,7 @@ import { containerEdit, containerFilter, newContainer } from '@tallyshed/domain/
 import { newCustomsEntry } from '@tallyshed/domain/schemas/customs';
 import { morePhotos, newMovement } from '@tallyshed/domain/schemas/movements';
 import { searchVisits } from '@tallyshed/domain/search';
-import { expectedSealOf, FRESH_VISIT } from '@tallyshed/domain/visit';
+import { expectedSealOf, FRESH_VISIT, LISTED_FIELDS } from '@tallyshed/domain/visit';
 import { allowed, checkVersion, Refusal } from '../../api/src/http/errors.js';
 import {
   append,
@@ -59,7 +59,8 @@ function list(call) {
     [undefined, visit.loadType].includes(loadType) &&
     visit.arrivalDate >= from &&
     visit.arrivalDate <= to;
-  return onePage(searchVisits(visitsSeenBy(call).filter(matches), q ?? ''));
+  const listed = (visit) => Object.fromEntries(LISTED_FIELDS.map((field) => [field, visit[field]]));
+  return onePage(searchVisits(visitsSeenBy(call).filter(matches), q ?? '').map(listed));
 }
 
 function detail(call) {

@@ -2,6 +2,7 @@ import { checkDigitWarning } from '@tallyshed/domain/containerNumber';
 import { judgeEdit } from '@tallyshed/domain/corrections';
 import { containerEdit, containerFilter, newContainer } from '@tallyshed/domain/schemas/containers';
 import { date, id } from '@tallyshed/domain/schemas/fields';
+import { LISTED_FIELDS } from '@tallyshed/domain/visit';
 import { listed } from '@tallyshed/domain/words';
 import { audit, changesBetween } from '../audit/record.js';
 import { keyset } from '../db/paging.js';
@@ -14,7 +15,7 @@ import { readStationTime } from '../station/profile.js';
 import { checkFirm, firmNames } from '../users/firms.js';
 import { detailOf } from './detail.js';
 import { searchFor } from './search.js';
-import { commitChange, lockVisit, VISIT_COLUMNS, visitsSeenBy } from './visits.js';
+import { columnsOf, commitChange, containersSeenBy, lockVisit, VISIT_COLUMNS } from './visits.js';
 
 const FIELDS = {
   number: 'Number',
@@ -29,11 +30,12 @@ const FIELDS = {
   destuffEnabled: 'FCL de-stuffing',
 };
 
+const LISTED = columnsOf(LISTED_FIELDS);
 const latestArrivalFirst = keyset('desc', { arrivalDate: date, id });
 
 async function listContainers(call) {
   const { status, loadType, from, to, deliveredFrom, q } = call.query;
-  let visits = visitsSeenBy(call).where('withdrawnAt', 'is', null);
+  let visits = containersSeenBy(call).select(LISTED).where('withdrawnAt', 'is', null);
   if (status) visits = visits.where('status', '=', status);
   if (loadType) visits = visits.where('loadType', '=', loadType);
   if (from) visits = visits.where('arrivalDate', '>=', from);
@@ -92,7 +94,7 @@ export function containerRoutes(api) {
       may: 'seeContainers',
       summary: 'Visits, latest arrival first',
       query: containerFilter,
-      reply: replies.listOf(replies.container),
+      reply: replies.listOf(replies.listedContainer),
     },
     listContainers,
   );

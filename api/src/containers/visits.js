@@ -11,12 +11,11 @@ const JSON_COLUMNS = new Set(['flags', 'acknowledged', 'settledDays', 'deliveryR
 
 const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-// Spelled out once: nearly every request reads these forty columns.
-export const VISIT_COLUMNS = sql.raw(
-  ['id', ...CHANGEABLE, 'revision', 'createdAt', 'updatedAt']
-    .map((name) => `containers.${snakeCase(name)} as "${name}"`)
-    .join(', '),
-);
+/** A select list that is spelled out once, and not for each request. */
+export const columnsOf = (fields) =>
+  sql.raw(fields.map((name) => `containers.${snakeCase(name)} as "${name}"`).join(', '));
+
+export const VISIT_COLUMNS = columnsOf(['id', ...CHANGEABLE, 'revision', 'createdAt', 'updatedAt']);
 
 /** The one place where a CHA is held to their firm. Every way to a container starts here. */
 export function containersWithin(db, firm) {

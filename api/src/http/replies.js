@@ -1,3 +1,4 @@
+import { CARD_FIELDS, LISTED_FIELDS } from '@tallyshed/domain/visit';
 import * as words from '@tallyshed/domain/vocabulary';
 import * as z from 'zod';
 
@@ -99,6 +100,16 @@ const visit = {
 const lines = { cargoLines: z.array(cargoLine), manifestLines: z.array(manifestLine) };
 
 export const container = record('Container', visit);
+
+const partOfVisit = (fields) => Object.fromEntries(fields.map((field) => [field, visit[field]]));
+
+export const listedContainer = record('ListedContainer', partOfVisit(LISTED_FIELDS));
+
+export const containerToBill = record('ContainerToBill', {
+  ...partOfVisit(CARD_FIELDS),
+  daysToBill: count,
+  draftId: maybe(id),
+});
 
 export const containerWithLines = record('ContainerWithLines', { ...visit, ...lines });
 

@@ -12,7 +12,7 @@ import { changeInvoice, particularsOf } from './steps.js';
 const newestFirst = keyset('desc', { 'invoices.id': id });
 
 /** An invoice with its lines and particulars: frozen ones once issued, and today's on a draft. */
-export async function wholeInvoice({ db }, { record: { asIssued, codesBilledBefore, ...invoice }, visit }) {
+async function wholeInvoice({ db }, { record: { asIssued, codesBilledBefore, ...invoice }, visit }) {
   const particulars = asIssued ?? particularsOf(await readStation(db), visit);
   return { ...invoice, ...particulars, lines: await linesOf(db, invoice) };
 }

@@ -2,21 +2,24 @@ import { daysOf, daysToBillOf, settledDaysOf, storageLinesOf } from '@tallyshed/
 import { dayCount, merged } from '@tallyshed/domain/dayRanges';
 import { id, instant, withReason } from '@tallyshed/domain/schemas/fields';
 import { toBillFilter } from '@tallyshed/domain/schemas/invoices';
+import { CARD_FIELDS } from '@tallyshed/domain/visit';
 import { counted } from '@tallyshed/domain/words';
 import { sql } from 'kysely';
 import { searchFor } from '../containers/search.js';
-import { commitChange, lockVisit, visitsSeenBy } from '../containers/visits.js';
+import { columnsOf, commitChange, containersSeenBy, lockVisit } from '../containers/visits.js';
 import { keyset } from '../db/paging.js';
 import { insertAll, newId } from '../db/rows.js';
 import { Refusal } from '../http/errors.js';
 import * as replies from '../http/replies.js';
 import { accountOf, MAY_OWE, readTariff, settlementOf } from './account.js';
 
+const OWING = columnsOf([...CARD_FIELDS, 'gateInAt', 'gateOutAt', 'invoiceGate', 'settledDays', 'opening']);
 const longestStayFirst = keyset('asc', { gateInAt: instant, id });
 
 async function listToBill(call) {
   const { db, query, now } = call;
-  const owing = visitsSeenBy(call)
+  const owing = containersSeenBy(call)
+    .select(OWING)
     .select(
       sql`(select id from invoices where container_id = containers.id and status = 'DRAFT' limit 1)`.as(
         'draftId',
@@ -57,7 +60,7 @@ export function toBillRoutes(api) {
       may: 'bill',
       summary: 'Visits with no invoice, or with storage days since the last',
       query: toBillFilter,
-      reply: replies.listOf(replies.container),
+      reply: replies.listOf(replies.containerToBill),
     },
     listToBill,
   );

@@ -17,9 +17,8 @@ const useStyles = themed((colors) => ({
   padded: { padding: space.md, gap: space.xs },
   roomy: { padding: space.lg, gap: space.md },
   fills: { flexGrow: 1 },
-  main: { flex: 1 },
+  main: { flex: 1, borderRightWidth: 1, borderColor: colors.border },
   beside: { flexDirection: 'row', flexGrow: 1 },
-  side: { borderLeftWidth: 1, borderColor: colors.border, flexDirection: 'row' },
   divided: { borderTopWidth: 1, borderColor: colors.border },
   foot: { paddingHorizontal: space.md, columnGap: space.lg },
   line: {
@@ -44,11 +43,9 @@ export function TapCard({ side, foot, style, ...props }) {
   const styles = useStyles();
   if (!side && !foot) return <Tap style={[styles.frame, styles.padded, styles.fills, style]} {...props} />;
   return (
-    <View style={[styles.frame, styles.fills, style]}>
-      <View style={styles.beside}>
-        <Tap style={[styles.padded, styles.main]} {...props} />
-        {side && <View style={styles.side}>{side}</View>}
-      </View>
+    <View style={[styles.frame, side ? styles.beside : styles.fills, style]}>
+      <Tap style={[styles.padded, side ? styles.main : styles.fills]} {...props} />
+      {side}
       {foot && (
         <Row gap="none" spread wrap style={[styles.divided, styles.foot]}>
           {foot}

@@ -78,6 +78,7 @@ export function List({
       numColumns={columns}
       keyExtractor={keyOf}
       renderItem={renderItem}
+      strictMode
       initialNumToRender={6}
       maxToRenderPerBatch={4}
       windowSize={scrolled ? 5 : 1.2}

@@ -1,8 +1,10 @@
-import { useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 let showing = 0;
+
+const CoverBeneath = createContext(null);
 
 /**
  * A layer over the whole app, from edge to edge. iOS freezes when two Modals close together or open side by side, so
@@ -15,6 +17,14 @@ export function Overlay({ title, onClose, children }) {
     return () => void showing--;
   }, []);
 
+  // A screen reader must find only the topmost layer.
+  const [covered, setCovered] = useState(false);
+  const coverBeneath = useContext(CoverBeneath);
+  useEffect(() => {
+    coverBeneath?.(true);
+    return () => coverBeneath?.(false);
+  }, [coverBeneath]);
+
   if (aboveAnother && Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
     <Modal
@@ -23,9 +33,10 @@ export function Overlay({ title, onClose, children }) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
+      aria-hidden={covered && Platform.OS === 'web'}
       onRequestClose={onClose}
     >
-      {children}
+      <CoverBeneath value={setCovered}>{children}</CoverBeneath>
     </Modal>
   );
 }

@@ -4,7 +4,7 @@ import { ask } from './calls.js';
 import { settle, showQueue } from './queue.js';
 
 const FAULTS_BEFORE_PASSING_OVER = 3;
-const SHOW_EVERY_MS = 500;
+const SHOW_EVERY_MS = 2000;
 
 /** A failure that may lie with this one entry, and not with the link: a server fault, or a proxy's size limit. */
 const mayBeItsOwn = ({ status, strangeStatus }) => status === 500 || [413, 500].includes(strangeStatus);

@@ -6,8 +6,8 @@ export const balanceOf = (line) => line.packages - line.deliveredPackages;
 export const daysInShed = (visit, now) => dwellDays({ gateInAt: visit.destuffedAt }, now);
 
 const overManifest = (line) => (line.manifestPackages == null ? 0 : line.packages - line.manifestPackages);
-export const shortOf = (line) => Math.max(0, -overManifest(line));
-export const excessOf = (line) => Math.max(0, overManifest(line));
+const shortOf = (line) => Math.max(0, -overManifest(line));
+const excessOf = (line) => Math.max(0, overManifest(line));
 
 /** The counts outrank the stated condition, and short outranks damaged. */
 export function conditionOf(line) {

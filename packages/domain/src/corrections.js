@@ -48,7 +48,7 @@ export function judgeWithdrawal(visit, now) {
 const standing = (records) => records.filter((record) => !record.voidedAt && !record.lateReport);
 
 /** The one record that can be voided now, as `{ kind, record }`. A delivery's gate-out goes with the delivery. */
-export function latestRecordOf({ movements, destuffs, deliveries }) {
+function latestRecordOf({ movements, destuffs, deliveries }) {
   const candidates = [
     ...standing(movements).flatMap((record) => (record.deliveryId ? [] : { kind: 'movement', record })),
     ...standing(destuffs).map((record) => ({ kind: 'destuff', record })),

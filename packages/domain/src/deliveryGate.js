@@ -7,7 +7,7 @@ export function invoiceGateOf(invoices, opening) {
   return standing.length || opening?.settled ? 'OPEN' : 'NO_INVOICE';
 }
 
-export const INVOICE_GATES = {
+const INVOICE_GATES = {
   NO_INVOICE: 'No invoice has been issued.',
   UNPAID: 'An invoice is unpaid, with no credit allowed.',
   OPEN: 'Paid, or credit allowed.',

@@ -39,3 +39,6 @@ export function moneyInWords(amount, currency) {
   }
   return formats.get(currency).format(Number(amount));
 }
+
+/** The same with no currency sign, for a sum whose total has one. */
+export const moneyInFigures = (amount, currency) => moneyInWords(amount, currency).replace(/^\D+/, '');

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { inTonnes, invoiceTotalsOf, moneyInWords, shareOf, weightInWords } from './money.js';
+import { inTonnes, invoiceTotalsOf, moneyInFigures, moneyInWords, shareOf, weightInWords } from './money.js';
 
 const linesOf = (written) =>
   written.split(' + ').map((line) => ({ qty: line.split(' × ')[0], rate: line.split(' × ')[1] }));
@@ -32,6 +32,10 @@ test('totals agree with whole-number arithmetic', () => {
 test('amounts and weights read as people write them', () => {
   expect(moneyInWords('1234567.50', 'INR')).toBe('₹12,34,567.50');
   expect(moneyInWords('9999999999.99', 'USD')).toBe('$9,999,999,999.99');
+  expect(['INR', 'AED'].map((currency) => moneyInFigures('1234567.50', currency))).toEqual([
+    '12,34,567.50',
+    '1,234,567.50',
+  ]);
   expect(moneyInWords('350.00', null)).toBe('350.00');
   expect([weightInWords('12400.50'), inTonnes('12400.55'), shareOf('100.00', 2, 3)]).toEqual([
     '12,400.5 kg',

@@ -26,6 +26,25 @@ export const FRESH_VISIT = {
   opening: null,
 };
 
+/** What a visit's card shows, in any list. */
+export const CARD_FIELDS = [
+  'id',
+  'number',
+  'sizeType',
+  'loadType',
+  'consignee',
+  'status',
+  'customsStatus',
+  'yardSlot',
+];
+
+/** What the server's container list gives of each visit. The rest comes with its detail. */
+export const LISTED_FIELDS = [
+  ...CARD_FIELDS,
+  ...['vesselVoyage', 'blNumber', 'chaFirmId', 'sealNo', 'arrivalDate', 'checkDigitReason'],
+  ...['gateInAt', 'gateOutAt', 'version', 'updatedAt'],
+];
+
 export const isOnSite = (visit) => Boolean(visit.gateInAt) && !visit.gateOutAt;
 
 export const isCleared = (visit) => visit.customsStatus === 'OUT_OF_CHARGE';

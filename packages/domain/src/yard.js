@@ -5,7 +5,7 @@ const twoDigits = (number) => String(number).padStart(2, '0');
 export const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);
 
 /** Block, row, bay: "A-02-07". */
-export const stackCode = (block, row, bay) => `${block.code}-${twoDigits(row)}-${twoDigits(bay)}`;
+const stackCode = (block, row, bay) => `${block.code}-${twoDigits(row)}-${twoDigits(bay)}`;
 
 /** A stack's code and the tier, counted from the ground: "A-02-07-1". */
 export const slotCode = (block, row, bay, tier) => `${stackCode(block, row, bay)}-${tier}`;

@@ -21,6 +21,7 @@ import { useCan, useSetup, useToday } from '../../hooks/useStation';
 import { useUploads } from '../../hooks/useUploads';
 import { useHistory } from '../../hooks/useVisits';
 import { editEntry, fileEntry, voidEntry } from '../../services/customs.js';
+import { NoSuchPage } from '../home/NoSuchPage';
 
 function EntryForm({ visit, entry, navigation }) {
   const [write, uploaded, today, { station }] = [useWrite(), useUploads(), useToday(), useSetup()];
@@ -94,14 +95,13 @@ function EntryForm({ visit, entry, navigation }) {
   );
 }
 
-export const CustomsEntry = ({ params, navigation }) => (
-  <Arrived read={useHistory(params.id)} title="Customs entry">
-    {(visit) => (
-      <EntryForm
-        visit={visit}
-        entry={visit.customsEntries.find(({ id }) => id === params.entryId)}
-        navigation={navigation}
-      />
-    )}
-  </Arrived>
-);
+export function CustomsEntry({ params: { id, entryId }, navigation }) {
+  const read = useHistory(id);
+  const entry = read.data?.customsEntries.find((each) => each.id === entryId);
+  if (read.data && entryId && !entry) return <NoSuchPage navigation={navigation} />;
+  return (
+    <Arrived read={read} title="Customs entry">
+      {(visit) => <EntryForm visit={visit} entry={entry} navigation={navigation} />}
+    </Arrived>
+  );
+}

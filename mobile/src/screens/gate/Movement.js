@@ -27,6 +27,7 @@ import { useSavingForm } from '../../hooks/useSavingForm';
 import { useNow } from '../../hooks/useStation';
 import { useFixing, useRecord, useVisit } from '../../hooks/useVisits';
 import { useMovementDefaults } from '../../hooks/useYard';
+import { movementDraftOf } from '../../offline/drafts.js';
 import { DamageField } from './DamageField';
 import { MissedSteps } from './MissedSteps';
 import { PlaceField, TruckFields } from './movementFields';
@@ -73,7 +74,7 @@ function MovementForm({ visit, fixing, navigation }) {
       navigation.goBack();
     },
   });
-  const draft = useFormDraft(form, !fixing && `movement-${visit.id}`);
+  const draft = useFormDraft(form, !fixing && movementDraftOf(visit.id));
   const type = useWatch({ control: form.control, name: 'type' });
 
   function takeDefaults(chosen) {

@@ -1,12 +1,13 @@
 import { periodInWords } from '@tallyshed/domain/billing';
-import { amountOf, invoiceTotalsOf, moneyInWords } from '@tallyshed/domain/money';
+import { amountOf, invoiceTotalsOf, moneyInFigures, moneyInWords } from '@tallyshed/domain/money';
 import { Line, Lines } from '../../components/Card';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useStationTime } from '../../hooks/useStation';
 import { space } from '../../theme';
 
-const sumInWords = (line) => `${line.qty} × ${moneyInWords(line.rate)} = ${moneyInWords(amountOf(line))}`;
+const sumInWords = (line, currency) =>
+  `${line.qty} × ${[line.rate, amountOf(line)].map((amount) => moneyInFigures(amount, currency)).join(' = ')}`;
 
 const isUnweighed = (line) => line.unit === 'PER_TONNE' && Number(line.qty) === 0;
 
@@ -22,7 +23,7 @@ export function Charges({ lines, taxRatePct, currency, gateInAt, onLine }) {
   const detailOf = (line) =>
     isUnweighed(line)
       ? 'No weight is tallied yet. Enter the tonnes.'
-      : [sumInWords(line), periodInWords(line, gateInAt, time)].filter(Boolean).join('\n');
+      : [sumInWords(line, currency), periodInWords(line, gateInAt, time)].filter(Boolean).join('\n');
 
   return (
     <Lines>

@@ -41,7 +41,7 @@ const NOTHING = /^([-–—.]*|n\.?\/?a\.?|nil|none|null|\(blank\)|not applicabl
 const UNKNOWN =
   /^(#(n\/a|ref!|value!|name\?|div\/0!|num!|null!|#+)|\?+|nan|tb[acd]|unknown|not (provided|available|known|given))$/i;
 
-export const saysNothing = (cell) => NOTHING.test(cell);
+const saysNothing = (cell) => NOTHING.test(cell);
 
 export const saysUnknown = (cell) => UNKNOWN.test(cell);
 

@@ -62,7 +62,7 @@ export const tallyLine = tallyFields
   })
   .check(...countsAgree);
 
-export const destuffFields = z.object({
+const destuffFields = z.object({
   at: instant.optional(),
   startedAt: instant.optional(),
   sealIntact: flag.nullish(),
