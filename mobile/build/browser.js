@@ -4,16 +4,18 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { expoExport } from './expoExport.js';
 
+// Touching the storage has the browser load the saved visits while the app's code is still being compiled.
+const KEEP_OFFLINE = `addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'));
+void localStorage.length;
+`;
+
 /** A service worker keeps the app's own files, so that a browser opens it with no network. It never keeps API replies. */
 async function addServiceWorker() {
-  await writeFile(
-    'dist/keep-offline.js',
-    "addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'));\n",
-  );
+  await writeFile('dist/keep-offline.js', KEEP_OFFLINE);
   const page = await readFile('dist/index.html', 'utf8');
   await writeFile(
     'dist/index.html',
-    page.replace('</body>', '<script src="/keep-offline.js" defer></script></body>'),
+    page.replace('</body>', '<script src="/keep-offline.js" async></script></body>'),
   );
   const { warnings } = await generateSW({
     globDirectory: 'dist',
