@@ -1,7 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import { shortened } from '@tallyshed/domain/imports/cells';
 import { readTable } from '@tallyshed/domain/imports/list';
 import { likeliestOf, ROWS_TO_RECOGNISE, tableIn } from '@tallyshed/domain/imports/table';
 import { LIMITS } from '@tallyshed/domain/limits';
+import memoizeOne from 'memoize-one';
 import { badInput } from '../http/errors.js';
 import { sheetsOfText } from './delimitedText.js';
 import { notAList, tooManyColumns, tooManyRows, unreadable } from './unreadable.js';
@@ -43,9 +45,12 @@ async function sheetToRead(kind, bytes, chosenName) {
   return { sheets: filled.flatMap(({ name }) => name ?? []), sheet: sheet.name, rows };
 }
 
+// The same file comes again with each corrected column, and then for the import itself.
+const latestSheet = memoizeOne(sheetToRead, isDeepStrictEqual);
+
 /** Everything about a file that can be told without the station's records. `cells` is each row as it was written. */
 export async function readFile({ kind, bytes, choices, station, withCells }) {
-  const { sheets, sheet, rows } = await sheetToRead(kind, Buffer.from(bytes), choices.sheet);
+  const { sheets, sheet, rows } = await latestSheet(kind, Buffer.from(bytes), choices.sheet);
   if (rows.length >= MOST_LINES) throw tooManyRows();
   if (rows.some(({ cells }) => cells.length > LIMITS.importColumns)) throw tooManyColumns();
   const table = tableIn(kind, rows, choices);

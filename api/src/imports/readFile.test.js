@@ -192,3 +192,9 @@ test.each([
     message: expect.stringContaining(advice),
   });
 });
+
+test('a file that is corrected between two previews is read afresh', async () => {
+  expect(await boxesIn(text)).toMatchObject(BOXES);
+  expect(await boxesIn(text)).toMatchObject(BOXES);
+  expect((await boxesIn(text.replace('SL4411', 'SL4412')))[1].sealNo).toBe('SL4412');
+});
