@@ -38,6 +38,11 @@ export const GateCard = memo(function GateCard({ item: visit, lane: shownLane, c
     navigation.navigate(screen, { id: visit.id });
     onOpen();
   }
+  const step = (
+    <Text kind="label" ink="accent">
+      {next ? `${MOVEMENT_TYPES[next]} →` : 'Waiting for release'}
+    </Text>
+  );
   return (
     <VisitCard
       item={visit}
@@ -52,12 +57,14 @@ export const GateCard = memo(function GateCard({ item: visit, lane: shownLane, c
         />
       }
     >
-      <Row spread wrap>
-        <Text kind="label" ink="accent">
-          {next ? `${MOVEMENT_TYPES[next]} →` : 'Waiting for release'}
-        </Text>
-        {isOverdue(visit, station.overdueHours, now) && <Badge tone="danger">Overdue</Badge>}
-      </Row>
+      {isOverdue(visit, station.overdueHours, now) ? (
+        <Row spread wrap>
+          {step}
+          <Badge tone="danger">Overdue</Badge>
+        </Row>
+      ) : (
+        step
+      )}
     </VisitCard>
   );
 });
