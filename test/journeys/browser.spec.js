@@ -61,6 +61,9 @@ test('the container list pages through history without end, and a pull refreshes
   const operator = await arrive(station, station.operator, { path: '/containers', hasTouch: true });
   const { page } = operator;
   const cards = operator.control(/^[A-Z]{4}\d{7}/);
+  // A busy browser may never call itself idle.
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await page.reload();
 
   await cards.first().dispatchEvent('touchstart', { changedTouches: [{ identifier: 0, pageY: 250 }] });
   await Promise.all([
